@@ -1,0 +1,6 @@
+export type HapticType = 'selection' | 'light' | 'medium' | 'success' | 'warning';
+
+export interface Haptics {
+  /** Never throws: a device without a vibration motor does nothing. */
+  playHaptic(type: HapticType): void;
+}

@@ -1,0 +1,3 @@
+export interface ScreenPrivacy {
+  setAppSwitcherHidden(isHidden: boolean): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface SystemSettings {
+  /** Opens this app's page in the operating system's settings. */
+  openAppSettings(): Promise<void>;
+}
