@@ -1,0 +1,47 @@
+import { getCalendars } from 'expo-localization';
+
+import type { Clock } from '../clock';
+
+const MINUTES_PER_HOUR = 60;
+
+function createFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+}
+
+/**
+ * Reads the time zone from the operating system on every call, because Hermes's `Date` keeps the
+ * old offset after a time-zone change until the process restarts (facebook/hermes#1751).
+ */
+export function createDeviceClock(): Clock {
+  const formatterByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
+
+  function getFormatter(): Intl.DateTimeFormat {
+    const timeZone = getCalendars()[0].timeZone ?? undefined;
+    const formatter = formatterByTimeZone.get(timeZone) ?? createFormatter(timeZone);
+    formatterByTimeZone.set(timeZone, formatter);
+    return formatter;
+  }
+
+  return {
+    getLocalDateTime(timestamp = Date.now()) {
+      const parts = getFormatter().formatToParts(timestamp);
+      const { year, month, day, hour, minute } = Object.fromEntries(
+        parts.map(part => [part.type, part.value])
+      );
+      return {
+        timestamp,
+        day: `${year}-${month}-${day}`,
+        minuteOfDay: Number(hour) * MINUTES_PER_HOUR + Number(minute),
+      };
+    },
+    uses24HourFormat: () => getCalendars()[0].uses24hourClock ?? false,
+  };
+}
