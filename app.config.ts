@@ -1,15 +1,24 @@
 // Lets this file import the TypeScript plugins, as Expo's documentation advises.
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withPlugins } from 'expo/config-plugins';
 
 import { version } from './package.json';
+import { BLOCKED_ANDROID_PERMISSIONS } from './plugins/blockedAndroidPermissions';
 import { withAndroidBackupDisabled } from './plugins/withAndroidBackupDisabled';
+import { withAndroidShortcuts } from './plugins/withAndroidShortcuts';
+import { withAppIntents } from './plugins/withAppIntents';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
+import { withOfflineAndroidRelease } from './plugins/withOfflineAndroidRelease';
+import { withWatchApp } from './plugins/withWatchApp';
 
 const APP_ID = 'app.crinkle.journal';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
+const IMAGE_DIRECTORY = './src/assets/app';
 
-const config: ExpoConfig = {
+const appConfig: ExpoConfig = {
   name: 'Crinkle',
   slug: 'crinkle',
   scheme: 'crinkle',
@@ -17,9 +26,70 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID, allowBackup: false },
+  icon: `${IMAGE_DIRECTORY}/icon.png`,
+  primaryColor: '#B02E5C',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    icon: { light: `${IMAGE_DIRECTORY}/icon.png`, dark: `${IMAGE_DIRECTORY}/icon-dark.png` },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: BUILD_NUMBER,
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundImage: `${IMAGE_DIRECTORY}/adaptive-background.png`,
+      foregroundImage: `${IMAGE_DIRECTORY}/adaptive-foreground.png`,
+      monochromeImage: `${IMAGE_DIRECTORY}/adaptive-monochrome.png`,
+    },
+    // Without it, Android 12 and later deliver 5 accelerometer samples a second, which misses a shake.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+  },
+  plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your journal.' }],
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-notifications',
+      {
+        icon: `${IMAGE_DIRECTORY}/notification-icon.png`,
+        color: '#B02E5C',
+        enableRemoteNotifications: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${IMAGE_DIRECTORY}/splash-light.png`,
+        imageWidth: 160,
+        backgroundColor: '#FFF7F4',
+        dark: { image: `${IMAGE_DIRECTORY}/splash-dark.png`, backgroundColor: '#1D1417' },
+      },
+    ],
+  ],
   experiments: { reactCompiler: true },
 };
 
-export default withAsyncStorageSize(withAndroidBackupDisabled(config), { megabytes: 100 });
+export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
+  return withPlugins({ ...config, ...appConfig }, [
+    withAndroidBackupDisabled,
+    [withAndroidShortcuts, { packageName: APP_ID }],
+    withAppIntents,
+    [withAsyncStorageSize, { megabytes: 100 }],
+    withOfflineAndroidRelease,
+    withWatchApp,
+  ]);
+}

@@ -5,6 +5,10 @@ import type { Clock } from '../clock';
 const MINUTES_PER_HOUR = 60;
 
 function createFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+  // Hermes on iOS can reject the device's own zone, such as Asia/Kolkata, until a formatter
+  // without `timeZone` has registered it (facebook/hermes#1607).
+  new Intl.DateTimeFormat('en-US');
+
   return new Intl.DateTimeFormat('en-US', {
     timeZone,
     hourCycle: 'h23',
