@@ -10,6 +10,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { Reminders } from './reminders';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { Sounds } from './sounds';
+import type { SystemAppearance } from './systemAppearance';
 import type { SystemSettings } from './systemSettings';
 import type { VoiceAssistant } from './voiceAssistant';
 import type { WeekCountPublisher } from './weekCountPublisher';
@@ -29,6 +30,7 @@ export interface Services {
   screenPrivacy: ScreenPrivacy;
   sounds: Sounds;
   storage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
   systemSettings: SystemSettings;
   voiceAssistant: VoiceAssistant;
   weekCountPublisher: WeekCountPublisher;

@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { AppText } from '@components/atoms/AppText';
+import { ButtonRow } from '@components/atoms/ButtonRow';
+import { InlineMessage } from '@components/atoms/InlineMessage';
+import { ModalPortal } from '@components/templates/ModalHost';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { layoutStyles } from '@styles/layout';
+import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
+
+export interface AppDialogProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  /** Shown inside the dialog, because the backdrop covers toasts. */
+  errorMessage?: string | null;
+  /** Compact `AppButton`s, the main one last. */
+  actions?: ReactNode;
+  /** Omit it for a dialog that the backdrop and the back button cannot close. */
+  onDismiss?: () => void;
+}
+
+export function AppDialog({
+  isVisible,
+  title,
+  message,
+  errorMessage,
+  actions,
+  onDismiss,
+  children,
+}: PropsWithChildren<AppDialogProps>): ReactElement {
+  useAnnouncement(isVisible ? title : null);
+
+  return (
+    <ModalPortal isVisible={isVisible}>
+      <Dialog
+        visible={isVisible}
+        dismissable={onDismiss !== undefined}
+        onDismiss={onDismiss}
+        style={styles.dialog}
+      >
+        <View role='dialog' aria-label={title} style={layoutStyles.shrink}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+            <AppText role='heading' variant='headlineSmall'>
+              {title}
+            </AppText>
+            {message !== undefined && (
+              <AppText variant='bodyLarge' color='onSurfaceVariant'>
+                {message}
+              </AppText>
+            )}
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>
+            {typeof errorMessage === 'string' && <InlineMessage message={errorMessage} />}
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+        </View>
+      </Dialog>
+    </ModalPortal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '94%', marginHorizontal: SCREEN_MARGIN, marginVertical: 0 },
+  scrollView: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xxl },
+  footer: { gap: SPACING.md, padding: SPACING.xl },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { ModalHost } from '@components/templates/ModalHost';
+import { useClockRefresh } from '@hooks/useClockRefresh';
+import { useHistoryLoading } from '@hooks/useHistoryLoading';
+
+import { RootNavigator } from './RootNavigator';
+
+/** The screens, and the effects that run for as long as the journal is open. */
+export function LoadedJournal(): ReactElement {
+  useClockRefresh();
+  useHistoryLoading();
+
+  return (
+    <ModalHost>
+      <RootNavigator />
+    </ModalHost>
+  );
+}

@@ -1,0 +1,49 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useReducedMotion } from '@hooks/useReducedMotion';
+import { useSetting } from '@hooks/useSetting';
+import { CurrentWeekScreen } from '@screens/CurrentWeekScreen';
+import { OnboardingScreen } from '@screens/OnboardingScreen';
+import { WrapperFormScreen } from '@screens/WrapperFormScreen';
+
+import type { RootStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+type RootStack = typeof Stack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging types useNavigation
+  interface RootNavigator extends RootStack {}
+}
+
+export function RootNavigator(): ReactElement {
+  const isOnboarded = useSetting('onboarded');
+  const isMotionReduced = useReducedMotion();
+
+  // No screen is a native modal: on iOS it would be drawn above dialogs and the lock screen.
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        animation: isMotionReduced ? 'fade' : 'default',
+      }}
+    >
+      {isOnboarded ? (
+        <>
+          <Stack.Screen name='CurrentWeek' component={CurrentWeekScreen} />
+          <Stack.Screen
+            name='WrapperForm'
+            component={WrapperFormScreen}
+            options={{ animation: isMotionReduced ? 'fade' : 'fade_from_bottom' }}
+          />
+          <Stack.Screen name='OnboardingReplay' component={OnboardingScreen} />
+        </>
+      ) : (
+        <Stack.Screen name='Onboarding' component={OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

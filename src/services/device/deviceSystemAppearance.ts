@@ -1,0 +1,12 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
+
+import type { SystemAppearance } from '../systemAppearance';
+
+export function createDeviceSystemAppearance(): SystemAppearance {
+  return {
+    setColorScheme: colorScheme =>
+      Appearance.setColorScheme(colorScheme === 'system' ? 'auto' : colorScheme),
+    setBackgroundColor: color => setBackgroundColorAsync(color),
+  };
+}

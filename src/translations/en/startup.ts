@@ -1,0 +1,21 @@
+export const startup = {
+  damaged: {
+    title: "Your journal won't open",
+    body: "Part of it couldn't be read. Nothing has been changed or removed, and trying again often helps.",
+  },
+  unsupportedVersion: {
+    title: 'This journal needs a newer Crinkle',
+    body: 'It was saved by a later version of the app. Update Crinkle to open it. Nothing has been changed.',
+  },
+  retryFailed: "It still won't open. You can save a copy to keep it safe.",
+  saveCopy: 'Save a copy',
+  copySaved: 'A copy is saved. Anyone who has the file can read it.',
+  copyFailed: "Couldn't save a copy; try again",
+  startOver: 'Start over',
+  startOverTitle: 'Start over?',
+  startOverMessage:
+    "This erases the whole journal from this phone and can't be undone. Save a copy first if you may want it later.",
+  startOverConfirm: 'Erase and start over',
+  crashTitle: 'Something got crumpled',
+  crashBody: "This screen couldn't be shown. Your journal is safe on this phone.",
+} as const;
