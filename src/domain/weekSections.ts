@@ -1,0 +1,139 @@
+import type { Day, DayRange, Weekday } from '@schemas/calendar';
+import type { Journal } from '@schemas/journal';
+import type { Pack } from '@schemas/pack';
+import type { Wrapper } from '@schemas/wrapper';
+
+import { getWeekRange, isDayInRange, isDayReadOnly } from './days';
+import { findCoveringPack, getOverlappingPacks, getPackRange, splitIntoRuns } from './packRanges';
+import { computeWeekSummary, type DaySummary } from './weekSummary';
+import { getWrappersInRange, getWrappersOutsideRange, sortWrappers } from './wrappers';
+
+/** One day of the table. `wrappers` holds unpacked wrappers only. */
+export interface TableDay extends DaySummary {
+  isToday: boolean;
+  isReadOnly: boolean;
+  isFuture: boolean;
+  /** A pack covers the day, so it is never shown as bare. */
+  isPacked: boolean;
+}
+
+/**
+ * - `pending`: the newest past week, which waits for the user to tie it.
+ * - `overdue`: an older past week, which the next reconciliation ties.
+ * - `restored`: an untied pack, which only the user ties.
+ * - `covered`: past wrappers that have not joined the pack that covers them.
+ * - `future`: wrappers dated after the current week, which cannot be tied.
+ */
+export type SectionKind = 'pending' | 'overdue' | 'restored' | 'covered' | 'future';
+
+/** The unpacked wrappers of one range outside the current week. It is never empty. */
+export interface OtherSection {
+  kind: SectionKind;
+  range: DayRange;
+  /** Every day of `range`, oldest first. */
+  days: TableDay[];
+  wrapperCount: number;
+}
+
+export interface WeekSections {
+  range: DayRange;
+  /** The seven days of the current week, oldest first. */
+  days: TableDay[];
+  /** The number of unpacked wrappers in the current week. */
+  wrapperCount: number;
+  /** Today is the clearing day and no pack covers it. */
+  canPackCurrentWeek: boolean;
+  /** The week is tied and has no unpacked wrapper. */
+  isPacked: boolean;
+  /** Newest first. */
+  otherSections: OtherSection[];
+}
+
+export interface TableData extends Pick<
+  Journal,
+  'wrappers' | 'packs' | 'restoredRanges' | 'firstUseDay'
+> {
+  clearingDay: Weekday;
+  today: Day;
+}
+
+function getTableDays(
+  { wrappers, packs, firstUseDay, today }: TableData,
+  range: DayRange
+): TableDay[] {
+  const overlappingPacks = getOverlappingPacks(packs, range);
+  return computeWeekSummary(wrappers, range, firstUseDay, today).days.map(daySummary => {
+    const { day } = daySummary;
+    const isPacked = findCoveringPack(overlappingPacks, day) !== undefined;
+    return {
+      ...daySummary,
+      isEmpty: daySummary.isEmpty && !isPacked,
+      isToday: day === today,
+      isReadOnly: isDayReadOnly(day, today),
+      isFuture: day > today,
+      isPacked,
+    };
+  });
+}
+
+/**
+ * Returns the section of `day`, which is outside `currentWeek`. A date belongs to the first match
+ * of: a pack, a restored range, its calendar week. The section is the run with the same match.
+ */
+function locateSection(
+  { packs, restoredRanges, clearingDay }: TableData,
+  currentWeek: DayRange,
+  day: Day
+): Pick<OtherSection, 'kind' | 'range'> {
+  const findRestoredRange = (date: Day): DayRange | undefined =>
+    restoredRanges.find(range => isDayInRange(date, range));
+  const pack = findCoveringPack(packs, day);
+  const restoredRange = findRestoredRange(day);
+  const bounds = pack ? getPackRange(pack) : (restoredRange ?? getWeekRange(day, clearingDay));
+  const overlappingPacks = getOverlappingPacks(packs, bounds);
+  const getMatch = (date: Day): Pack | DayRange | undefined =>
+    isDayInRange(date, currentWeek)
+      ? currentWeek
+      : (findCoveringPack(overlappingPacks, date) ?? findRestoredRange(date));
+  const range =
+    splitIntoRuns(bounds, getMatch).find(run => isDayInRange(day, run.range))?.range ?? bounds;
+
+  if (day > currentWeek.endDay) return { kind: 'future', range };
+  if (pack) return { kind: 'covered', range };
+  return { kind: restoredRange ? 'restored' : 'overdue', range };
+}
+
+export function getOtherSections(data: TableData, currentWeek: DayRange): OtherSection[] {
+  const sections: OtherSection[] = [];
+  const newestFirst: Wrapper[] = sortWrappers(
+    getWrappersOutsideRange(data.wrappers, currentWeek)
+  ).reverse();
+  for (const { day } of newestFirst) {
+    const lastSection = sections.at(-1);
+    if (lastSection && isDayInRange(day, lastSection.range)) continue;
+    const { kind, range } = locateSection(data, currentWeek, day);
+    const isPending = kind === 'overdue' && !sections.some(section => section.kind === 'pending');
+    sections.push({
+      kind: isPending ? 'pending' : kind,
+      range,
+      days: getTableDays(data, range),
+      wrapperCount: getWrappersInRange(data.wrappers, range).length,
+    });
+  }
+  return sections;
+}
+
+export function getWeekSections(data: TableData): WeekSections {
+  const range = getWeekRange(data.today, data.clearingDay);
+  const days = getTableDays(data, range);
+  const wrapperCount = getWrappersInRange(data.wrappers, range).length;
+  const isLastDayPacked = days.some(({ day, isPacked }) => isPacked && day === range.endDay);
+  return {
+    range,
+    days,
+    wrapperCount,
+    canPackCurrentWeek: data.today === range.endDay && !isLastDayPacked,
+    isPacked: isLastDayPacked && wrapperCount === 0,
+    otherSections: getOtherSections(data, range),
+  };
+}
