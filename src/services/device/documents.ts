@@ -18,11 +18,11 @@ function toPickedFile(file: File): PickedFile {
   return { byteCount: file.size, readText: () => file.text() };
 }
 
-/** Numbers `fileName` as in `backup (2).json` until `directory` has no file of that name. */
+/** Numbers `fileName` as in `backup-2.json` until `directory` has no file of that name. */
 function findUnusedFileName(directory: Directory, fileName: string): string {
   let candidate = fileName;
   for (let copyNumber = 2; new File(directory, candidate).exists; copyNumber += 1) {
-    candidate = fileName.replace(/(\.[^.]+)?$/, ` (${copyNumber})$1`);
+    candidate = fileName.replace(/(\.[^.]+)?$/, `-${copyNumber}$1`);
   }
   return candidate;
 }
