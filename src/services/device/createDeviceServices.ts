@@ -5,6 +5,7 @@ import { createDeviceAccelerometer } from './accelerometer';
 import { createDeviceAppLifecycle } from './appLifecycle';
 import { createDeviceAuthenticator } from './authenticator';
 import { createDeviceClock } from './clock';
+import { createDeviceSystemAppearance } from './deviceSystemAppearance';
 import { createDeviceDocuments } from './documents';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceIdGenerator } from './idGenerator';
@@ -32,6 +33,7 @@ export function createDeviceServices(): Services {
     screenPrivacy: createDeviceScreenPrivacy(),
     sounds: createDeviceSounds(),
     storage: createDeviceKeyValueStorage(),
+    systemAppearance: createDeviceSystemAppearance(),
     systemSettings: createDeviceSystemSettings(),
     voiceAssistant: createDeviceVoiceAssistant(),
     weekCountPublisher: createDeviceWeekCountPublisher(),
