@@ -1,13 +1,7 @@
 import { normalizeTag } from '@schemas/tag';
 import type { Wrapper } from '@schemas/wrapper';
 
-/** Removes case and the accents of Latin, Greek and Cyrillic letters. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+import { foldText } from './textFolding';
 
 /**
  * Returns the tags in which a word starts with `typedText`, in the order of `wrappers`. Tags that

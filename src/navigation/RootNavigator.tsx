@@ -5,6 +5,7 @@ import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useSetting } from '@hooks/useSetting';
 import { CurrentWeekScreen } from '@screens/CurrentWeekScreen';
 import { OnboardingScreen } from '@screens/OnboardingScreen';
+import { PackListScreen } from '@screens/PackListScreen';
 import { WrapperFormScreen } from '@screens/WrapperFormScreen';
 
 import type { RootStackParams } from './routes';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
             component={WrapperFormScreen}
             options={{ animation: isMotionReduced ? 'fade' : 'fade_from_bottom' }}
           />
+          <Stack.Screen name='PackList' component={PackListScreen} />
           <Stack.Screen name='OnboardingReplay' component={OnboardingScreen} />
         </>
       ) : (

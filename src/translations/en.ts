@@ -1,6 +1,7 @@
 import { common } from './en/common';
 import { failure } from './en/failure';
 import { onboarding } from './en/onboarding';
+import { packList } from './en/packList';
 import { startup } from './en/startup';
 import { wrapperForm } from './en/wrapperForm';
 
@@ -8,6 +9,7 @@ export const en = {
   common,
   failure,
   onboarding,
+  packList,
   startup,
   wrapperForm,
 } as const;
