@@ -32,6 +32,10 @@ function createProject(displayName, preset, testMatch) {
   };
 }
 
+function createAppProject(displayName, preset, testMatch) {
+  return { ...createProject(displayName, preset, testMatch), fakeTimers: { enableGlobally: true } };
+}
+
 const INTEGRATION_TESTS = '<rootDir>/test/integration/**/*.test.{ts,tsx}';
 
 // Reassure sets REASSURE_OUTPUT_FILE in the Jest process that it starts.
@@ -39,8 +43,8 @@ const projects = process.env.REASSURE_OUTPUT_FILE
   ? [createProject('renders', getIOSPreset(), '<rootDir>/test/perf/**/*.perf.tsx')]
   : [
       createProject('unit', getIOSPreset(), '<rootDir>/test/unit/**/*.test.{ts,tsx}'),
-      createProject('ios', getIOSPreset(), INTEGRATION_TESTS),
-      createProject('android', getAndroidPreset(), INTEGRATION_TESTS),
+      createAppProject('ios', getIOSPreset(), INTEGRATION_TESTS),
+      createAppProject('android', getAndroidPreset(), INTEGRATION_TESTS),
     ];
 
 module.exports = {

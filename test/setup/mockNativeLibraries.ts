@@ -1,6 +1,13 @@
 import '@shopify/flash-list/jestSetup';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// The library's mock installs a requestAnimationFrame that fires every millisecond. Fake timers
+// have one that fires every 16, which makes long animations that much faster to run.
+jest.mock('react-native-worklets', () => {
+  const { requestAnimationFrame } = globalThis;
+  const worklets = jest.requireActual('react-native-worklets/src/mock');
+  globalThis.requestAnimationFrame = requestAnimationFrame;
+  return worklets;
+});
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')

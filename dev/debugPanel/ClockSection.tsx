@@ -1,0 +1,41 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import type { DebugController } from '../debug/createDebugController';
+import { useDebugSettings } from '../debug/debugSettings';
+import { DebugButton } from './DebugButton';
+import { DebugSection } from './DebugSection';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const CLOCK_STEPS = [
+  { label: '−1 day', durationMs: -DAY_MS },
+  { label: '+4 minutes', durationMs: 4 * MINUTE_MS },
+  { label: '+1 hour', durationMs: HOUR_MS },
+  { label: '+1 day', durationMs: DAY_MS },
+  { label: '+1 week', durationMs: 7 * DAY_MS },
+];
+
+export function ClockSection({ controller }: { controller: DebugController }): ReactElement {
+  const clockOffsetMs = useDebugSettings(settings => settings.clockOffsetMs);
+  const [systemTimestamp, setSystemTimestamp] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setSystemTimestamp(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const now = new Date(systemTimestamp + clockOffsetMs);
+  return (
+    <DebugSection title='Clock' status={`${now.toDateString()}, ${now.toLocaleTimeString()}`}>
+      {CLOCK_STEPS.map(({ label, durationMs }) => (
+        <DebugButton
+          key={label}
+          label={label}
+          onPress={() => controller.advanceClock(durationMs)}
+        />
+      ))}
+      <DebugButton label='System time' onPress={controller.resetClock} />
+    </DebugSection>
+  );
+}
