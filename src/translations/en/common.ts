@@ -29,5 +29,6 @@ export const common = {
     white: 'White',
   },
   wrapperName: '{{flavour}} {{shape, lowercase}}',
+  wrapperLabel: '{{wrapperName}}, {{tag}}',
   dayPart: { morning: 'Morning', noon: 'Noon', evening: 'Evening' },
 } as const;

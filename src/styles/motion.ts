@@ -1,0 +1,25 @@
+import {
+  ReduceMotion,
+  type WithSpringConfig,
+  type WithTimingConfig,
+} from 'react-native-reanimated';
+
+// Reanimated reads the system's reduce-motion setting only at launch and then skips animations.
+// These configurations always run, and their callers choose a fade through `useReducedMotion`.
+
+export const SHORT_TIMING = {
+  duration: 140,
+  reduceMotion: ReduceMotion.Never,
+} satisfies WithTimingConfig;
+
+export const FIRM_SPRING = {
+  duration: 260,
+  dampingRatio: 0.8,
+  reduceMotion: ReduceMotion.Never,
+} satisfies WithSpringConfig;
+
+export const BOUNCY_SPRING = {
+  duration: 460,
+  dampingRatio: 0.58,
+  reduceMotion: ReduceMotion.Never,
+} satisfies WithSpringConfig;
