@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { ModalHost } from '@components/templates/ModalHost';
 import { useClockRefresh } from '@hooks/useClockRefresh';
 import { useHistoryLoading } from '@hooks/useHistoryLoading';
+import { useVoiceActions } from '@hooks/useVoiceActions';
+import { useWeekCountPublishing } from '@hooks/useWeekCountPublishing';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -10,6 +12,8 @@ import { RootNavigator } from './RootNavigator';
 export function LoadedJournal(): ReactElement {
   useClockRefresh();
   useHistoryLoading();
+  useVoiceActions();
+  useWeekCountPublishing();
 
   return (
     <ModalHost>

@@ -3,6 +3,7 @@ import { failure } from './en/failure';
 import { onboarding } from './en/onboarding';
 import { packList } from './en/packList';
 import { startup } from './en/startup';
+import { voice } from './en/voice';
 import { wrapperForm } from './en/wrapperForm';
 
 export const en = {
@@ -11,5 +12,6 @@ export const en = {
   onboarding,
   packList,
   startup,
+  voice,
   wrapperForm,
 } as const;
