@@ -49,3 +49,9 @@ export function getGreyFlavourColors(flavour: Flavour): ArtworkColors {
   greyColorsByFlavour.set(flavour, greyColors);
   return greyColors;
 }
+
+export const GOLD_COLORS: ArtworkColors = {
+  fill: '#F2C15B',
+  stroke: '#B07C1C',
+  highlight: '#FFEBB5',
+};
