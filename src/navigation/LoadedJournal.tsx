@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ModalHost } from '@components/templates/ModalHost';
 import { useClockRefresh } from '@hooks/useClockRefresh';
 import { useHistoryLoading } from '@hooks/useHistoryLoading';
+import { ReminderStoreContext, useSynchronizedReminderStore } from '@hooks/useReminder';
 import { useVoiceActions } from '@hooks/useVoiceActions';
 import { useWeekCountPublishing } from '@hooks/useWeekCountPublishing';
 
@@ -14,10 +15,13 @@ export function LoadedJournal(): ReactElement {
   useHistoryLoading();
   useVoiceActions();
   useWeekCountPublishing();
+  const reminderStore = useSynchronizedReminderStore();
 
   return (
-    <ModalHost>
-      <RootNavigator />
-    </ModalHost>
+    <ReminderStoreContext value={reminderStore}>
+      <ModalHost>
+        <RootNavigator />
+      </ModalHost>
+    </ReminderStoreContext>
   );
 }

@@ -6,6 +6,7 @@ import { useSetting } from '@hooks/useSetting';
 import { CurrentWeekScreen } from '@screens/CurrentWeekScreen';
 import { OnboardingScreen } from '@screens/OnboardingScreen';
 import { PackListScreen } from '@screens/PackListScreen';
+import { SettingsScreen } from '@screens/SettingsScreen';
 import { WrapperFormScreen } from '@screens/WrapperFormScreen';
 
 import type { RootStackParams } from './routes';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
             options={{ animation: isMotionReduced ? 'fade' : 'fade_from_bottom' }}
           />
           <Stack.Screen name='PackList' component={PackListScreen} />
+          <Stack.Screen name='Settings' component={SettingsScreen} />
           <Stack.Screen name='OnboardingReplay' component={OnboardingScreen} />
         </>
       ) : (

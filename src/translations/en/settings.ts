@@ -5,7 +5,7 @@ export const settings = {
   theme: { label: 'Table icing', rose: 'Rose', sky: 'Sky', honey: 'Honey', lilac: 'Lilac' },
   clearingDay: {
     title: 'The table clears on',
-    message: 'Your week ends on this day, ready to be tied. Packs you have tied stay as they are.',
+    message: 'Each week will end on {{weekday}}. Packs you have tied stay as they are.',
   },
   reminder: {
     title: 'Weekly reminder',
