@@ -14,6 +14,8 @@ interface ToastControls {
   /** Replaces the visible toast and announces `toast.message` to screen readers. */
   showToast: (toast: Toast) => void;
   showFailure: (reason: ActionFailureReason) => void;
+  /** Call it before a retry, so that an earlier failure never outlives a success. */
+  hideToast: () => void;
 }
 
 export const VisibleToastContext = createContext<Toast | null>(null);
@@ -24,6 +26,7 @@ export function useToast(): ToastControls {
   const setToast = useRequiredContext(SetToastContext, 'SetToastContext');
   return {
     showToast: setToast,
+    hideToast: () => setToast(null),
     showFailure: reason => setToast({ message: t(`failure.${reason}`) }),
   };
 }

@@ -35,7 +35,7 @@ export function OnboardingScreen({
   const { t } = useTranslation();
   const { width: pageWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const { showFailure } = useToast();
+  const { showFailure, hideToast } = useToast();
   const { savedClearingDay, completeOnboarding } = useOnboarding();
   const pagerRef = useRef<ScrollViewInstance>(null);
   const [pageIndex, setPageIndex] = useState(0);
@@ -56,6 +56,7 @@ export function OnboardingScreen({
   }
 
   const { runAction: handleStart } = useAsyncAction(async () => {
+    hideToast();
     const result = await completeOnboarding(clearingDay);
     if (!result.ok) {
       showFailure(result.reason);
@@ -94,6 +95,7 @@ export function OnboardingScreen({
     >
       <ScrollView
         ref={pagerRef}
+        testID='onboarding-pager'
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

@@ -27,7 +27,7 @@ import { SPACING } from '@styles/spacing';
 export function WrapperFormScreen({ navigation, route }: ScreenProps<'WrapperForm'>): ReactElement {
   const { t } = useTranslation();
   const playFeedback = useFeedback();
-  const { showFailure } = useToast();
+  const { showFailure, hideToast } = useToast();
   const editedWrapperId = route.params?.wrapperId;
   const { editedWrapper, createWrapper, updateWrapper } = useWrapperSaving(editedWrapperId);
   const { input, tagError, hasUnsavedTag, suggestedTags, changeField, submitInput } =
@@ -57,11 +57,12 @@ export function WrapperFormScreen({ navigation, route }: ScreenProps<'WrapperFor
     }
   }
 
-  const { runAction: handleSave } = useAsyncAction(() =>
-    submitInput(validInput =>
+  const { runAction: handleSave } = useAsyncAction(() => {
+    hideToast();
+    return submitInput(validInput =>
       editedWrapperId ? saveEditedWrapper(editedWrapperId, validInput) : saveNewWrapper(validInput)
-    )
-  );
+    );
+  });
 
   return (
     <ScreenTemplate

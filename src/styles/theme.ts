@@ -45,7 +45,7 @@ function createColors(palette: Palette, inversePalette: Palette): AppTheme['colo
     surfaceReadOnly: mixColors(palette.background, GREY, 0.11),
     surfaceDisabled: mixColors(palette.background, onSurface, 0.1),
     onSurfaceDisabled: palette.onSurfaceVariant,
-    inverseSurface: inversePalette.surface,
+    inverseSurface: onSurface,
     inverseOnSurface: inversePalette.onSurface,
     inversePrimary: inversePalette.primary,
     shadow: BLACK,

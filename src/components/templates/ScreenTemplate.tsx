@@ -69,7 +69,12 @@ export function ScreenTemplate({
         )}
         <ToastOutlet />
       </View>
-      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      {footer !== undefined && (
+        // The shadow fades the content that scrolls under the footer.
+        <View style={[styles.footer, { boxShadow: `0 -4px 6px 2px ${colors.background}` }]}>
+          {footer}
+        </View>
+      )}
       <View
         style={[
           { paddingBottom: insets.bottom },

@@ -15,7 +15,7 @@ export const startup = {
   startOverTitle: 'Start over?',
   startOverMessage:
     "This erases the whole journal from this phone and can't be undone. Save a copy first if you may want it later.",
-  startOverConfirm: 'Erase and start over',
+  startOverConfirm: 'Erase it',
   crashTitle: 'Something got crumpled',
   crashBody: "This screen couldn't be shown. Your journal is safe on this phone.",
 } as const;

@@ -32,7 +32,7 @@ export function WrapperPreview({ shape, flavour, tag }: WrapperInput): ReactElem
       <WrapperArtwork
         shape={shape}
         flavour={flavour}
-        size={isShortScreen ? 64 : 124}
+        size={isShortScreen ? 64 : 140}
         rotationDegrees={-10}
       />
       <TagLabel
