@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupImportHost } from '@components/organisms/journalData/BackupImportHost';
 import { ModalHost } from '@components/templates/ModalHost';
 import { useClockRefresh } from '@hooks/useClockRefresh';
 import { useHistoryLoading } from '@hooks/useHistoryLoading';
@@ -20,7 +21,9 @@ export function LoadedJournal(): ReactElement {
   return (
     <ReminderStoreContext value={reminderStore}>
       <ModalHost>
-        <RootNavigator />
+        <BackupImportHost>
+          <RootNavigator />
+        </BackupImportHost>
       </ModalHost>
     </ReminderStoreContext>
   );

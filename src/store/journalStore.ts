@@ -4,6 +4,7 @@ import { createTransactionalStorage } from '@storage/transactionalStorage';
 
 import { createActionQueue } from './actionQueue';
 import { createInitialState, type JournalState } from './journalState';
+import { type BackupSlice, createBackupSlice } from './slices/backupSlice';
 import { createHistorySlice, type HistorySlice } from './slices/historySlice';
 import { createInsightSlice, type InsightSlice } from './slices/insightSlice';
 import { createLifecycleSlice, type LifecycleSlice } from './slices/lifecycleSlice';
@@ -14,6 +15,7 @@ import { createWrapperSlice, type WrapperSlice } from './slices/wrapperSlice';
 import type { StoreContext, StoreDependencies } from './storeContext';
 
 export type JournalStore = JournalState &
+  BackupSlice &
   HistorySlice &
   InsightSlice &
   LifecycleSlice &
@@ -41,6 +43,7 @@ export function createJournalStore({
     };
     return {
       ...createInitialState(clock.getLocalDateTime()),
+      ...createBackupSlice(context),
       ...createHistorySlice(context),
       ...createInsightSlice(context),
       ...createLifecycleSlice(context),

@@ -1,6 +1,9 @@
+import { backup } from './en/backup';
 import { common } from './en/common';
+import { erase } from './en/erase';
 import { failure } from './en/failure';
 import { insights } from './en/insights';
+import { lock } from './en/lock';
 import { onboarding } from './en/onboarding';
 import { packList } from './en/packList';
 import { pause } from './en/pause';
@@ -10,9 +13,12 @@ import { voice } from './en/voice';
 import { wrapperForm } from './en/wrapperForm';
 
 export const en = {
+  backup,
   common,
+  erase,
   failure,
   insights,
+  lock,
   onboarding,
   packList,
   pause,

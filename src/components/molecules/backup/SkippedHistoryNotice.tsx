@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@components/atoms/AppText';
+import type { SkippedHistory } from '@domain/backup/buildBackup';
+import { layoutStyles } from '@styles/layout';
+import { formatDayRange } from '@translations/dateFormats';
+
+interface SkippedHistoryNoticeProps {
+  heading: string;
+  skipped: SkippedHistory;
+  advice?: string;
+}
+
+export function SkippedHistoryNotice({
+  heading,
+  skipped,
+  advice,
+}: SkippedHistoryNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const partNames = [
+    ...skipped.packRanges.map(range =>
+      t('backup.skipped.pack', { range: formatDayRange(range, 'shortDayMonthYear') })
+    ),
+    ...skipped.pauseYears.map(year => t('backup.skipped.pauses', { year })),
+    ...(skipped.includesVows ? [t('backup.skipped.vows')] : []),
+  ];
+
+  return (
+    <View style={layoutStyles.column}>
+      <AppText variant='bodyMedium' color='onSurfaceVariant'>
+        {heading}
+      </AppText>
+      {partNames.map(partName => (
+        <AppText key={partName} variant='titleSmall'>
+          {partName}
+        </AppText>
+      ))}
+      {advice !== undefined && (
+        <AppText variant='bodyMedium' color='onSurfaceVariant'>
+          {advice}
+        </AppText>
+      )}
+    </View>
+  );
+}

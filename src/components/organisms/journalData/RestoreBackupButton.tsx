@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '@components/atoms/AppButton';
+import { usePickBackup } from '@hooks/useBackupImport';
+
+export function RestoreBackupButton(): ReactElement {
+  const { t } = useTranslation();
+  const pickBackup = usePickBackup();
+
+  return <AppButton mode='text' isCompact label={t('backup.import.title')} onPress={pickBackup} />;
+}

@@ -1,0 +1,11 @@
+export const erase = {
+  title: 'Erase everything',
+  description: 'Removes the journal from this phone',
+  confirmTitle: 'Erase everything?',
+  confirmMessage:
+    "Every wrapper, pack, pause, vow, charm and setting leaves this phone. It can't be undone, but backups you've saved stay where they are.",
+  saveBackupFirst: 'Save a backup first',
+  confirm: 'Erase',
+  done: 'Everything is erased',
+  incomplete: 'Your journal is erased, but a few traces may be left. Removing the app clears them.',
+} as const;
