@@ -1,4 +1,4 @@
-import type { Day, DayPart, DayRange } from '@schemas/calendar';
+import type { Day, DayRange } from '@schemas/calendar';
 import type { PackSummary } from '@schemas/pack';
 import type { Flavour, Shape, Wrapper } from '@schemas/wrapper';
 
