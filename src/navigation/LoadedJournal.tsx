@@ -5,6 +5,7 @@ import { ModalHost } from '@components/templates/ModalHost';
 import { useClockRefresh } from '@hooks/useClockRefresh';
 import { useHistoryLoading } from '@hooks/useHistoryLoading';
 import { ReminderStoreContext, useSynchronizedReminderStore } from '@hooks/useReminder';
+import { useSharedImageCleanup } from '@hooks/useSharedImageCleanup';
 import { useVoiceActions } from '@hooks/useVoiceActions';
 import { useWeekCountPublishing } from '@hooks/useWeekCountPublishing';
 
@@ -14,6 +15,7 @@ import { RootNavigator } from './RootNavigator';
 export function LoadedJournal(): ReactElement {
   useClockRefresh();
   useHistoryLoading();
+  useSharedImageCleanup();
   useVoiceActions();
   useWeekCountPublishing();
   const reminderStore = useSynchronizedReminderStore();

@@ -5,8 +5,11 @@ import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useSetting } from '@hooks/useSetting';
 import { CurrentWeekScreen } from '@screens/CurrentWeekScreen';
 import { OnboardingScreen } from '@screens/OnboardingScreen';
+import { PackDetailScreen } from '@screens/PackDetailScreen';
 import { PackListScreen } from '@screens/PackListScreen';
+import { PackPreviewScreen } from '@screens/PackPreviewScreen';
 import { SettingsScreen } from '@screens/SettingsScreen';
+import { WeekSummaryScreen } from '@screens/WeekSummaryScreen';
 import { WrapperFormScreen } from '@screens/WrapperFormScreen';
 
 import type { RootStackParams } from './routes';
@@ -16,7 +19,6 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 type RootStack = typeof Stack;
 
 declare module '@react-navigation/core' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging types useNavigation
   interface RootNavigator extends RootStack {}
 }
 
@@ -41,7 +43,10 @@ export function RootNavigator(): ReactElement {
             component={WrapperFormScreen}
             options={{ animation: isMotionReduced ? 'fade' : 'fade_from_bottom' }}
           />
+          <Stack.Screen name='WeekSummary' component={WeekSummaryScreen} />
+          <Stack.Screen name='PackPreview' component={PackPreviewScreen} />
           <Stack.Screen name='PackList' component={PackListScreen} />
+          <Stack.Screen name='PackDetail' component={PackDetailScreen} />
           <Stack.Screen name='Settings' component={SettingsScreen} />
           <Stack.Screen name='OnboardingReplay' component={OnboardingScreen} />
         </>

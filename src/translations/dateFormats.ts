@@ -9,6 +9,7 @@ const DAY_PATTERNS = {
   shortDayMonth: 'D MMM',
   dayMonthYear: 'D MMMM YYYY',
   shortDayMonthYear: 'D MMM YYYY',
+  weekdayDay: 'dddd D',
   weekdayDayMonth: 'dddd D MMMM',
   monthYear: 'MMMM YYYY',
 };

@@ -5,11 +5,14 @@ import { failure } from './en/failure';
 import { insights } from './en/insights';
 import { lock } from './en/lock';
 import { onboarding } from './en/onboarding';
+import { packDetail } from './en/packDetail';
 import { packList } from './en/packList';
+import { packPreview } from './en/packPreview';
 import { pause } from './en/pause';
 import { settings } from './en/settings';
 import { startup } from './en/startup';
 import { voice } from './en/voice';
+import { weekSummary } from './en/weekSummary';
 import { wrapperForm } from './en/wrapperForm';
 
 export const en = {
@@ -20,10 +23,13 @@ export const en = {
   insights,
   lock,
   onboarding,
+  packDetail,
   packList,
+  packPreview,
   pause,
   settings,
   startup,
   voice,
+  weekSummary,
   wrapperForm,
 } as const;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
-import { useAppTheme } from '@hooks/useAppTheme';
+import { usePackColors } from '@hooks/usePackColors';
 import type { Flavour } from '@schemas/wrapper';
-import { FLAVOUR_COLORS, PAPER_COLORS } from '@styles/artworkColors';
+import { PAPER_COLORS } from '@styles/artworkColors';
 
 import { PackDrawing } from './PackDrawing';
 import { ARTWORK_VIEW_BOX } from './WrapperArtwork';
@@ -15,10 +15,7 @@ interface PackArtworkProps {
 }
 
 export function PackArtwork({ flavour, size }: PackArtworkProps): ReactElement {
-  const { colors } = useAppTheme();
-  const artworkColors = flavour
-    ? FLAVOUR_COLORS[flavour]
-    : { fill: colors.primaryContainer, stroke: colors.primary, highlight: colors.surface };
+  const artworkColors = usePackColors(flavour);
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox={ARTWORK_VIEW_BOX}>

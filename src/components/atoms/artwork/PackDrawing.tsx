@@ -3,9 +3,37 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { PAPER_COLORS, type ArtworkColors } from '@styles/artworkColors';
 
-const THREAD_PATH = 'M48 25v58M10 56h76M48 24C30 2 18 24 48 24 78 24 66 2 48 24';
+export const THREAD_PATHS = {
+  vertical: 'M48 25v58',
+  horizontal: 'M10 56h76',
+  bow: 'M48 24C30 2 18 24 48 24 78 24 66 2 48 24',
+};
 
-export function PackDrawing({ fill, stroke, highlight }: ArtworkColors): ReactElement {
+export function PackDrawing(colors: ArtworkColors): ReactElement {
+  return (
+    <>
+      <PackBoxDrawing {...colors} />
+      <PackThreadDrawing path={Object.values(THREAD_PATHS).join('')} stroke={colors.stroke} />
+    </>
+  );
+}
+
+export function PackThreadDrawing({
+  path,
+  stroke,
+}: {
+  path: string;
+  stroke: string;
+}): ReactElement {
+  return (
+    <G fill='none' strokeLinecap='round'>
+      <Path stroke={stroke} strokeWidth={5} d={path} />
+      <Path stroke={PAPER_COLORS.background} strokeWidth={2.8} d={path} />
+    </G>
+  );
+}
+
+export function PackBoxDrawing({ fill, stroke, highlight }: ArtworkColors): ReactElement {
   return (
     <>
       <Rect
@@ -26,10 +54,6 @@ export function PackDrawing({ fill, stroke, highlight }: ArtworkColors): ReactEl
       <Circle cx={77} cy={44} r={2.6} fill={highlight} />
       <Circle cx={65} cy={70} r={2.6} fill={highlight} />
       <Circle cx={77} cy={75} r={2.6} fill={highlight} />
-      <G fill='none' strokeLinecap='round'>
-        <Path stroke={stroke} strokeWidth={5} d={THREAD_PATH} />
-        <Path stroke={PAPER_COLORS.background} strokeWidth={2.8} d={THREAD_PATH} />
-      </G>
     </>
   );
 }

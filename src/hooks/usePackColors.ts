@@ -1,0 +1,12 @@
+import type { Flavour } from '@schemas/wrapper';
+import { FLAVOUR_COLORS, type ArtworkColors } from '@styles/artworkColors';
+
+import { useAppTheme } from './useAppTheme';
+
+/** A pack without a top flavour takes the theme's colours. */
+export function usePackColors(flavour: Flavour | null): ArtworkColors {
+  const { colors } = useAppTheme();
+  return flavour
+    ? FLAVOUR_COLORS[flavour]
+    : { fill: colors.primaryContainer, stroke: colors.primary, highlight: colors.surface };
+}

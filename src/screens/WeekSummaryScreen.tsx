@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '@components/atoms/AppButton';
+import { InlineMessage } from '@components/atoms/InlineMessage';
+import { ScreenHeader } from '@components/molecules/ScreenHeader';
+import { ChartCaption } from '@components/molecules/weekSummary/ChartCaption';
+import { WeekSummaryChart } from '@components/molecules/weekSummary/WeekSummaryChart';
+import { WeekSummaryDetails } from '@components/molecules/weekSummary/WeekSummaryDetails';
+import { ScreenTemplate } from '@components/templates/ScreenTemplate';
+import { useArtworkWidth } from '@hooks/useArtworkWidth';
+import { useCurrentWeekSummary } from '@hooks/useCurrentWeekSummary';
+import type { ScreenProps } from '@navigation/routes';
+import { formatDayRange } from '@translations/dateFormats';
+
+export function WeekSummaryScreen({ navigation }: ScreenProps<'WeekSummary'>): ReactElement {
+  const { t } = useTranslation();
+  const chartSize = useArtworkWidth();
+  const { summary, today, hasDamagedPack } = useCurrentWeekSummary();
+  const isEmpty = summary.count === 0 && !hasDamagedPack;
+
+  return (
+    <ScreenTemplate
+      header={
+        <ScreenHeader
+          title={t('weekSummary.title')}
+          caption={formatDayRange(summary.range, 'shortDayMonth')}
+        />
+      }
+      footer={
+        isEmpty ? (
+          <AppButton
+            icon='plus'
+            label={t('weekSummary.createAction')}
+            onPress={() => navigation.navigate('WrapperForm')}
+          />
+        ) : undefined
+      }
+    >
+      {hasDamagedPack && <InlineMessage message={t('weekSummary.damagedPackNotice')} />}
+      <WeekSummaryChart summary={summary} size={chartSize} today={today} />
+      {isEmpty && (
+        <ChartCaption title={t('weekSummary.emptyTitle')} body={t('weekSummary.emptyBody')} />
+      )}
+      <WeekSummaryDetails summary={summary} />
+    </ScreenTemplate>
+  );
+}

@@ -1,0 +1,11 @@
+export const packPreview = {
+  title: 'Tie the week',
+  createAction: 'Tie',
+  heading: 'Ready for the drawer',
+  body_one: 'This wrapper leaves the table in a pack. You can untie it any time.',
+  body_other: 'These {{count}} wrappers leave the table in one pack. You can untie it any time.',
+  emptyHeading: 'A quiet week',
+  emptyBody: "There are no wrappers to gather, but it's still a week you can keep.",
+  createdTitle: 'All tied up',
+  createdMessage: '{{range}} is tied and in your drawer',
+} as const;
