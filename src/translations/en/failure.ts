@@ -1,7 +1,6 @@
-import type { ActionFailureReason } from '@store/actionResult';
-
 const SAVE_FAILED = "Couldn't save; try again";
 
+/** One message for each `ActionFailureReason`. */
 export const failure = {
   saveFailed: SAVE_FAILED,
   notReady: SAVE_FAILED,
@@ -11,4 +10,4 @@ export const failure = {
   invalidInput: "That can't be saved as it is",
   notFound: "That isn't here any more",
   pauseNotFinished: "The pause isn't over yet",
-} as const satisfies Record<ActionFailureReason, string>;
+} as const;

@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { settleApp } from './support/advanceTime';
+import { renderApp } from './support/renderApp';
+
+async function goToLastPage(user) {
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+}
+
+async function pressStart(user) {
+  await user.press(screen.getByRole('button', { name: 'Start' }));
+  await settleApp();
+}
+
+function getStoredSettings(services) {
+  return JSON.parse(services.storage.entries.get('settings'));
+}
+
+test('acceptance check 1: a fresh install shows Welcome, and Start shows the empty Table', async () => {
+  const { user } = await renderApp();
+  expect(screen.getByRole('heading', { name: 'Every sweet leaves a wrapper' })).toBeOnTheScreen();
+
+  await goToLastPage(user);
+  await pressStart(user);
+
+  expect(screen.getByText('No wrappers yet this week.')).toBeOnTheScreen();
+});
+
+test('a fresh install writes nothing before Start', async () => {
+  const { services } = await renderApp();
+  expect([...services.storage.entries.keys()]).toEqual([]);
+});
+
+test('a swipe changes the page', async () => {
+  await renderApp();
+  await fireEvent.scroll(screen.getByTestId('onboarding-pager'), {
+    nativeEvent: { contentOffset: { x: 390, y: 0 } },
+  });
+  expect(screen.getByRole('heading', { name: 'Each day is sealed at midnight' })).toBeOnTheScreen();
+});
+
+test('the clearing day defaults to Sunday', async () => {
+  const { user } = await renderApp();
+  await goToLastPage(user);
+  expect(screen.getByRole('radio', { name: 'Sunday' })).toBeChecked();
+});
+
+test('Start saves the selected clearing day', async () => {
+  const { user, services } = await renderApp();
+  await goToLastPage(user);
+  await user.press(screen.getByRole('radio', { name: 'Wednesday' }));
+  await pressStart(user);
+  expect(getStoredSettings(services)).toMatchObject({ onboarded: true, clearingDay: 3 });
+});
+
+test('onboarding does not show again after a restart', async () => {
+  const { user, restartApp } = await renderApp();
+  await goToLastPage(user);
+  await pressStart(user);
+  await restartApp();
+  expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
+});
+
+test('a failed save keeps onboarding open with a message', async () => {
+  const { user, services } = await renderApp();
+  await goToLastPage(user);
+  services.storage.setRejectWrites(true);
+  await pressStart(user);
+  expect(screen.getByText("Couldn't save; try again")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { settleApp } from './support/advanceTime';
+import { renderApp } from './support/renderApp';
+
+const journal = { wrappers: [{ day: '2027-01-13' }] };
+const damagedOptions = { journal, storageEntries: { wrappers: '{' } };
+const newerOptions = { journal, storageEntries: { journalMetadata: '{"schemaVersion":99}' } };
+
+async function pressButton(user, name) {
+  await user.press(screen.getByRole('button', { name }));
+  await settleApp();
+}
+
+describe('a damaged launch key', () => {
+  test('shows the recovery screen and is not overwritten', async () => {
+    const { services } = await renderApp(damagedOptions);
+    expect(screen.getByText("Your journal won't open")).toBeOnTheScreen();
+    expect(services.storage.entries.get('wrappers')).toBe('{');
+  });
+
+  test('a retry opens the journal once the key is readable', async () => {
+    const { user, services } = await renderApp({
+      journal,
+      configureServices: ({ storage }) => storage.setUnreadableKeys(['wrappers']),
+    });
+    services.storage.setUnreadableKeys([]);
+    await pressButton(user, 'Try again');
+    expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
+  });
+
+  test('a retry that fails says so', async () => {
+    const { user } = await renderApp(damagedOptions);
+    await pressButton(user, 'Try again');
+    expect(screen.getByText(/It still won't open/)).toBeOnTheScreen();
+  });
+
+  test('the raw copy holds every stored value', async () => {
+    const { user, services } = await renderApp(damagedOptions);
+    await pressButton(user, 'Save a copy');
+    const [{ text }] = services.documents.writtenFiles;
+    expect(JSON.parse(text)).toEqual(Object.fromEntries(services.storage.entries));
+  });
+
+  test('starting over erases nothing before the confirmation', async () => {
+    const { user, services } = await renderApp(damagedOptions);
+    await pressButton(user, 'Start over');
+    expect(services.storage.entries.get('wrappers')).toBe('{');
+  });
+
+  test('a confirmed start over erases every key and shows onboarding', async () => {
+    const { user, services } = await renderApp(damagedOptions);
+    await pressButton(user, 'Start over');
+    await pressButton(user, 'Erase it');
+    expect(services.storage.entries.size).toBe(0);
+    expect(screen.getByText('Every sweet leaves a wrapper')).toBeOnTheScreen();
+  });
+});
+
+test('a newer schema version is refused without an erase action', async () => {
+  await renderApp(newerOptions);
+  expect(screen.getByText('This journal needs a newer Crinkle')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start over' })).not.toBeOnTheScreen();
+});
+
+describe('an error in the component tree', () => {
+  let consoleError;
+
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+  });
+
+  afterEach(() => consoleError.mockRestore());
+
+  function renderAppWithOneError() {
+    return renderApp({
+      journal,
+      configureServices: ({ voiceAssistant }) =>
+        jest.spyOn(voiceAssistant, 'connect').mockImplementationOnce(() => {
+          throw new Error('Simulated failure of voiceAssistant.connect');
+        }),
+    });
+  }
+
+  test('shows the error screen', async () => {
+    await renderAppWithOneError();
+    expect(screen.getByText('Something got crumpled')).toBeOnTheScreen();
+  });
+
+  test('a retry mounts the screens again', async () => {
+    const { user } = await renderAppWithOneError();
+    await pressButton(user, 'Try again');
+    expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
+  });
+});
