@@ -1,17 +1,10 @@
-// Lets this file import the TypeScript plugins, as Expo's documentation advises.
+// Lets this file and the plugins import TypeScript, as Expo's documentation advises.
 import 'tsx/cjs';
 
-import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withPlugins } from 'expo/config-plugins';
+import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { BLOCKED_ANDROID_PERMISSIONS } from './plugins/blockedAndroidPermissions';
-import { withAndroidBackupDisabled } from './plugins/withAndroidBackupDisabled';
-import { withAndroidShortcuts } from './plugins/withAndroidShortcuts';
-import { withAppIntents } from './plugins/withAppIntents';
-import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
-import { withOfflineAndroidRelease } from './plugins/withOfflineAndroidRelease';
-import { withWatchApp } from './plugins/withWatchApp';
 
 const APP_ID = 'app.crinkle.journal';
 /** Both stores require a higher number for each upload. */
@@ -79,17 +72,14 @@ const appConfig: ExpoConfig = {
         dark: { image: `${IMAGE_DIRECTORY}/splash-dark.png`, backgroundColor: '#1D1417' },
       },
     ],
+    './plugins/withAndroidBackupDisabled.ts',
+    ['./plugins/withAndroidShortcuts.ts', { packageName: APP_ID }],
+    './plugins/withAppIntents.ts',
+    ['./plugins/withAsyncStorageSize.ts', { megabytes: 100 }],
+    './plugins/withOfflineAndroidRelease.ts',
+    './plugins/withWatchApp.ts',
   ],
   experiments: { reactCompiler: true },
 };
 
-export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
-  return withPlugins({ ...config, ...appConfig }, [
-    withAndroidBackupDisabled,
-    [withAndroidShortcuts, { packageName: APP_ID }],
-    withAppIntents,
-    [withAsyncStorageSize, { megabytes: 100 }],
-    withOfflineAndroidRelease,
-    withWatchApp,
-  ]);
-}
+export default appConfig;

@@ -19,7 +19,7 @@ ${EXCLUSIONS}
 `;
 
 /** From Android 12, `allowBackup="false"` no longer stops device-to-device transfer. */
-export const withAndroidBackupDisabled: ConfigPlugin = config => {
+const withAndroidBackupDisabled: ConfigPlugin = config => {
   const configWithRules = withAndroidSourceFile(config, {
     relativePath: 'main/res/xml/data_extraction_rules.xml',
     contents: DATA_EXTRACTION_RULES,
@@ -30,3 +30,5 @@ export const withAndroidBackupDisabled: ConfigPlugin = config => {
     return manifestConfig;
   });
 };
+
+export default withAndroidBackupDisabled;

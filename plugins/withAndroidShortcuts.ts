@@ -46,10 +46,7 @@ ${shortcutElements.join('\n')}
 }
 
 /** Shortcut XML takes a literal package name, so it cannot be a resource of the module. */
-export const withAndroidShortcuts: ConfigPlugin<{ packageName: string }> = (
-  config,
-  { packageName }
-) => {
+const withAndroidShortcuts: ConfigPlugin<{ packageName: string }> = (config, { packageName }) => {
   const configWithShortcuts = withAndroidSourceFile(config, {
     relativePath: 'main/res/xml/shortcuts.xml',
     contents: createShortcutsXml(packageName),
@@ -65,3 +62,5 @@ export const withAndroidShortcuts: ConfigPlugin<{ packageName: string }> = (
     return manifestConfig;
   });
 };
+
+export default withAndroidShortcuts;

@@ -1,7 +1,7 @@
 import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
 /** AsyncStorage caps its Android database at 6 MB by default, and then rejects every write. */
-export const withAsyncStorageSize: ConfigPlugin<{ megabytes: number }> = (config, { megabytes }) =>
+const withAsyncStorageSize: ConfigPlugin<{ megabytes: number }> = (config, { megabytes }) =>
   withGradleProperties(config, gradleConfig => {
     gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       gradleConfig.modResults,
@@ -10,3 +10,5 @@ export const withAsyncStorageSize: ConfigPlugin<{ megabytes: number }> = (config
     );
     return gradleConfig;
   });
+
+export default withAsyncStorageSize;

@@ -9,8 +9,10 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
 `;
 
 /** `android.blockedPermissions` would apply to debug builds too, and cut them off from Metro. */
-export const withOfflineAndroidRelease: ConfigPlugin = config =>
+const withOfflineAndroidRelease: ConfigPlugin = config =>
   withAndroidSourceFile(config, {
     relativePath: 'release/AndroidManifest.xml',
     contents: RELEASE_MANIFEST,
   });
+
+export default withOfflineAndroidRelease;

@@ -20,7 +20,12 @@ const withSharedSnapshotSource: ConfigPlugin = config =>
   ]);
 
 /** Adds targets/watch to the Xcode project. Without `ios.appleTeamId` it cannot be signed. */
-export const withWatchApp: ConfigPlugin = config =>
+const withWatchApp: ConfigPlugin = config =>
   config.ios?.appleTeamId
-    ? withPlugins(config, [withSharedSnapshotSource, '@bacons/apple-targets'])
+    ? withPlugins(config, [
+        withSharedSnapshotSource,
+        require.resolve('@bacons/apple-targets/app.plugin'),
+      ])
     : config;
+
+export default withWatchApp;

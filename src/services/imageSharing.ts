@@ -4,6 +4,7 @@ import type { ViewInstance } from 'react-native';
 export interface ImageShareRequest {
   /** A mounted, opaque view with `collapsable={false}`. */
   viewRef: RefObject<ViewInstance | null>;
+  /** Includes the `.png` extension. */
   fileName: string;
   pixelWidth: number;
   pixelHeight: number;

@@ -1,8 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import type { ExportedConfig, ExportedConfigWithProps } from 'expo/config-plugins';
 
-import { withAndroidShortcuts } from '../../../plugins/withAndroidShortcuts';
-import { withAsyncStorageSize } from '../../../plugins/withAsyncStorageSize';
+import withAndroidShortcuts from '../../../plugins/withAndroidShortcuts';
+import withAsyncStorageSize from '../../../plugins/withAsyncStorageSize';
 
 // test/unit/native checks a clean prebuild. These cover a prebuild over an existing project.
 
