@@ -1,11 +1,15 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it changes to a string. */
+import { useIsContentLocked } from './useIsContentLocked';
+
+/** Has the screen reader speak `message` whenever it changes to a string. The lock defers it. */
 export function useAnnouncement(message: string | null): void {
+  const isContentLocked = useIsContentLocked();
+
   useEffect(() => {
-    if (message !== null) {
+    if (message !== null && !isContentLocked) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [message, isContentLocked]);
 }

@@ -1,40 +1,61 @@
-import type { JournalStore } from '@store/journalStore';
+import { useTranslation } from 'react-i18next';
+
+import { authenticateOwner } from '@services/authenticateOwner';
+import { writeVerifiedFile } from '@services/writeVerifiedFile';
+import { isStoredLockOff } from '@storage/storedLockSetting';
 
 import { useJournalStoreApi } from './useJournalStore';
 import { useServices } from './useServices';
+import { useToast } from './useToast';
 
 type RawCopyResult = 'saved' | 'cancelled' | 'failed';
 
-interface Recovery extends Pick<JournalStore, 'eraseJournal'> {
+interface Recovery {
   /** Resolves to true when the journal has opened. */
   retryLoading: () => Promise<boolean>;
+  /** Authenticates unless the stored lock is known to be off. Resolves to true for the owner. */
+  verifyOwner: () => Promise<boolean>;
   saveRawCopy: () => Promise<RawCopyResult>;
 }
 
 export function useRecovery(): Recovery {
-  const { clock, documents } = useServices();
+  const { t } = useTranslation();
+  const { authenticator, clock, documents } = useServices();
+  const { showToast } = useToast();
   const store = useJournalStoreApi();
-  const { loadJournal, eraseJournal, readRawStorage } = store.getState();
+  const { loadJournal, readRawStorage } = store.getState();
 
   async function retryLoading(): Promise<boolean> {
     await loadJournal();
     return store.getState().status === 'ready';
   }
 
+  async function verifyOwner(): Promise<boolean> {
+    const entries = await readRawStorage();
+    if (entries.ok && isStoredLockOff(entries.value)) {
+      return true;
+    }
+    const result = await authenticateOwner(authenticator, t('lock.unlockPrompt'));
+    if (result === 'failed') {
+      showToast({ message: t('lock.unlockFailed') });
+    }
+    return result === 'success' || result === 'noPasscode';
+  }
+
   async function writeRawCopy(): Promise<RawCopyResult> {
+    if (!(await verifyOwner())) {
+      return 'cancelled';
+    }
     const directory = await documents.pickDirectory();
     if (!directory) {
       return 'cancelled';
     }
     const entries = await readRawStorage();
-    if (!entries.ok) {
-      return 'failed';
-    }
-    const text = JSON.stringify(entries.value);
     const fileName = `crinkle-raw-data-${clock.getLocalDateTime().day}.json`;
-    const file = await directory.writeTextFile(fileName, text);
-    return (await file.readText()) === text ? 'saved' : 'failed';
+    const isSaved =
+      entries.ok && (await writeVerifiedFile(directory, fileName, JSON.stringify(entries.value)));
+    return isSaved ? 'saved' : 'failed';
   }
 
-  return { retryLoading, eraseJournal, saveRawCopy: () => writeRawCopy().catch(() => 'failed') };
+  return { retryLoading, verifyOwner, saveRawCopy: () => writeRawCopy().catch(() => 'failed') };
 }

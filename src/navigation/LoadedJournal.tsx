@@ -9,6 +9,7 @@ import { useSharedImageCleanup } from '@hooks/useSharedImageCleanup';
 import { useVoiceActions } from '@hooks/useVoiceActions';
 import { useWeekCountPublishing } from '@hooks/useWeekCountPublishing';
 
+import { LockGate } from './LockGate';
 import { RootNavigator } from './RootNavigator';
 
 /** The screens, and the effects that run for as long as the journal is open. */
@@ -22,11 +23,13 @@ export function LoadedJournal(): ReactElement {
 
   return (
     <ReminderStoreContext value={reminderStore}>
-      <ModalHost>
-        <BackupImportHost>
-          <RootNavigator />
-        </BackupImportHost>
-      </ModalHost>
+      <LockGate>
+        <ModalHost>
+          <BackupImportHost>
+            <RootNavigator />
+          </BackupImportHost>
+        </ModalHost>
+      </LockGate>
     </ReminderStoreContext>
   );
 }

@@ -8,6 +8,7 @@ import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
 import { IllustratedMessage, MESSAGE_ARTWORK_SIZE } from '@components/molecules/IllustratedMessage';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
 import { useAsyncAction } from '@hooks/useAsyncAction';
+import { useJournalErasure } from '@hooks/useJournalErasure';
 import { useRecovery } from '@hooks/useRecovery';
 import { useToast } from '@hooks/useToast';
 
@@ -18,7 +19,8 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ cause }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { retryLoading, saveRawCopy, eraseJournal } = useRecovery();
+  const { retryLoading, verifyOwner, saveRawCopy } = useRecovery();
+  const eraseJournal = useJournalErasure();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
 
   const { runAction: handleRetry } = useAsyncAction(async () => {
@@ -32,6 +34,10 @@ export function RecoveryScreen({ cause }: RecoveryScreenProps): ReactElement {
     if (result !== 'cancelled') {
       showToast({ message: t(result === 'saved' ? 'startup.copySaved' : 'startup.copyFailed') });
     }
+  });
+
+  const { runAction: handleStartOver } = useAsyncAction(async () => {
+    setIsConfirmingErase(await verifyOwner());
   });
 
   return (
@@ -51,7 +57,7 @@ export function RecoveryScreen({ cause }: RecoveryScreenProps): ReactElement {
                 mode='text'
                 isExpanded
                 label={t('startup.startOver')}
-                onPress={() => setIsConfirmingErase(true)}
+                onPress={handleStartOver}
               />
             )}
           </ButtonRow>

@@ -7,6 +7,7 @@ import { ButtonRow } from '@components/atoms/ButtonRow';
 import { InlineMessage } from '@components/atoms/InlineMessage';
 import { ModalPortal } from '@components/templates/ModalHost';
 import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useIsContentLocked } from '@hooks/useIsContentLocked';
 import { layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
@@ -31,13 +32,15 @@ export function AppDialog({
   onDismiss,
   children,
 }: PropsWithChildren<AppDialogProps>): ReactElement {
+  // A dialog that opens under the lock would take Android's back button before the lock does.
+  const isContentLocked = useIsContentLocked();
   useAnnouncement(isVisible ? title : null);
 
   return (
     <ModalPortal isVisible={isVisible}>
       <Dialog
         visible={isVisible}
-        dismissable={onDismiss !== undefined}
+        dismissable={onDismiss !== undefined && !isContentLocked}
         onDismiss={onDismiss}
         style={styles.dialog}
       >

@@ -1,0 +1,46 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '@hooks/useAppTheme';
+import { IsContentLockedContext } from '@hooks/useIsContentLocked';
+import { useJournalLock } from '@hooks/useJournalLock';
+import { ServicesContext, useServices } from '@hooks/useServices';
+import { useSystemInputBlocking } from '@hooks/useSystemInputBlocking';
+import { LockScreen } from '@screens/LockScreen';
+import { observeSystemSheets } from '@services/observeSystemSheets';
+import { layoutStyles } from '@styles/layout';
+
+/** Covers `children` while the journal is locked. They stay mounted and keep their state. */
+export function LockGate({ children }: PropsWithChildren): ReactElement {
+  const { colors } = useAppTheme();
+  const services = useServices();
+  const { status, hasUnlockFailed, unlock, recordSystemSheet } = useJournalLock();
+  const [observedServices] = useState(() => observeSystemSheets(services, recordSystemSheet));
+  const isCovered = status !== 'unlocked';
+  useSystemInputBlocking(isCovered);
+
+  return (
+    <View style={layoutStyles.fill}>
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        style={[layoutStyles.fill, isCovered && styles.coveredContent]}
+      >
+        <ServicesContext value={observedServices}>
+          <IsContentLockedContext value={isCovered}>{children}</IsContentLockedContext>
+        </ServicesContext>
+      </View>
+      {isCovered && (
+        <View aria-modal style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+          {status === 'locked' && (
+            <LockScreen hasUnlockFailed={hasUnlockFailed} onUnlock={() => void unlock()} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  coveredContent: { pointerEvents: 'none' },
+});
