@@ -22,11 +22,9 @@ export function DropDrawing({ fill, stroke, highlight }: ArtworkColors): ReactEl
       />
       <Ellipse cx={48} cy={48} rx={23} ry={18.5} fill={fill} stroke={stroke} strokeWidth={1.6} />
       <Path
-        d='M43 30.5q-9 17-3 34.5M55 31q-9 17-3 35'
-        fill='none'
-        stroke={highlight}
-        strokeOpacity={0.75}
-        strokeWidth={4}
+        d='M41 30.4Q32 47 38 64.7L42.5 66Q36 47.5 45.5 29.6zM53 29.9Q44 48 50 66.4L54.3 65.8Q48.2 48 57.3 31.1z'
+        fill={highlight}
+        opacity={0.75}
       />
       <Path d='M27 54q8 12 21 12t21-12q-9 7-21 7t-21-7' fill={stroke} opacity={0.3} />
       <Ellipse cx={48} cy={48} rx={23} ry={18.5} fill='none' stroke={stroke} strokeWidth={1.6} />
