@@ -5,7 +5,7 @@ import { createDeviceAccelerometer } from './accelerometer';
 import { createDeviceAppLifecycle } from './appLifecycle';
 import { createDeviceAuthenticator } from './authenticator';
 import { createDeviceClock } from './clock';
-import { createDeviceSystemAppearance } from './deviceSystemAppearance';
+import { createDeviceSystemAppearance } from './systemAppearance';
 import { createDeviceDocuments } from './documents';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceIdGenerator } from './idGenerator';
