@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useSetting } from '@hooks/useSetting';
+import { CravingPauseScreen } from '@screens/CravingPauseScreen';
 import { CurrentWeekScreen } from '@screens/CurrentWeekScreen';
+import { InsightsScreen } from '@screens/InsightsScreen';
 import { OnboardingScreen } from '@screens/OnboardingScreen';
 import { PackDetailScreen } from '@screens/PackDetailScreen';
 import { PackListScreen } from '@screens/PackListScreen';
@@ -47,6 +49,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name='PackPreview' component={PackPreviewScreen} />
           <Stack.Screen name='PackList' component={PackListScreen} />
           <Stack.Screen name='PackDetail' component={PackDetailScreen} />
+          <Stack.Screen name='CravingPause' component={CravingPauseScreen} />
+          <Stack.Screen name='Insights' component={InsightsScreen} />
           <Stack.Screen name='Settings' component={SettingsScreen} />
           <Stack.Screen name='OnboardingReplay' component={OnboardingScreen} />
         </>

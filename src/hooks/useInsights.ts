@@ -1,0 +1,49 @@
+import type { PauseInsights } from '@domain/insights';
+import type { Wrapper } from '@schemas/wrapper';
+import {
+  selectAllTimeFavourites,
+  selectDamagedHistory,
+  selectPauseInsights,
+} from '@store/selectors';
+
+import { useJournalStore } from './useJournalStore';
+
+export interface Favourites {
+  /** `null` if the journal has no wrapper. */
+  wrapper: Pick<Wrapper, 'shape' | 'flavour'> | null;
+  wrapperCount: number;
+}
+
+interface Insights {
+  /** `null` while the history is loading. */
+  favourites: Favourites | null;
+  /** `null` while the history is loading. */
+  pauses: PauseInsights | null;
+  isHistoryDamaged: boolean;
+}
+
+export function useInsights(): Insights {
+  const topValues = useJournalStore(state =>
+    state.isHistoryLoaded ? selectAllTimeFavourites(state) : null
+  );
+  const pauses = useJournalStore(state =>
+    state.isHistoryLoaded ? selectPauseInsights(state) : null
+  );
+  const wrapperCount = useJournalStore(state =>
+    Object.values(state.archivedWrappers).reduce(
+      (count, wrappers) => count + wrappers.length,
+      state.wrappers.length
+    )
+  );
+  const { packIds, pauseYears } = useJournalStore(selectDamagedHistory);
+  const { topShape: shape, topFlavour: flavour } = topValues ?? {};
+
+  return {
+    favourites: topValues && {
+      wrapper: shape && flavour ? { shape, flavour } : null,
+      wrapperCount,
+    },
+    pauses,
+    isHistoryDamaged: packIds.length > 0 || pauseYears.length > 0,
+  };
+}
