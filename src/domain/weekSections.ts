@@ -137,3 +137,8 @@ export function getWeekSections(data: TableData): WeekSections {
     otherSections: getOtherSections(data, range),
   };
 }
+
+/** Returns the days of the current week, then those of every other section. */
+export function listTableDays({ days, otherSections }: WeekSections): TableDay[] {
+  return [...days, ...otherSections.flatMap(section => section.days)];
+}

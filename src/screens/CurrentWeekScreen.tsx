@@ -1,21 +1,100 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppButton } from '@components/atoms/AppButton';
+import { ButtonRow } from '@components/atoms/ButtonRow';
+import { CurrentWeekHeader } from '@components/molecules/currentWeek/CurrentWeekHeader';
+import { NavigationToolbar } from '@components/molecules/currentWeek/NavigationToolbar';
+import { ParticleAnimation } from '@components/molecules/currentWeek/ParticleAnimation';
+import { DayWrapperSheet } from '@components/organisms/currentWeek/DayWrapperSheet';
+import { DragOverlay } from '@components/organisms/currentWeek/DragOverlay';
+import { WeekSectionList } from '@components/organisms/currentWeek/WeekSectionList';
+import { CravingPauseButton } from '@components/organisms/pause/CravingPauseButton';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
+import { useCreatedWrapperReveal } from '@hooks/useCreatedWrapperReveal';
+import { CurrentWeekInteractionsContext } from '@hooks/useCurrentWeekInteractions';
+import { useCurrentWeekScroll } from '@hooks/useCurrentWeekScroll';
+import { useExpandedDay } from '@hooks/useExpandedDay';
+import { useShakeAnimation } from '@hooks/useShakeAnimation';
+import { useTiltHighlight } from '@hooks/useTiltHighlight';
+import { useToday } from '@hooks/useToday';
+import { useViewFrames } from '@hooks/useViewFrames';
+import { useWeekSections } from '@hooks/useWeekSections';
+import { useWrapperDrag } from '@hooks/useWrapperDrag';
 import type { ScreenProps } from '@navigation/routes';
+import type { DayRange } from '@schemas/calendar';
+import { layoutStyles } from '@styles/layout';
 
-export function CurrentWeekScreen({ navigation }: ScreenProps<'CurrentWeek'>): ReactElement {
+export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWeek'>): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
+  const sections = useWeekSections();
+  const viewFrames = useViewFrames();
+  const scroll = useCurrentWeekScroll();
+  const drag = useWrapperDrag(sections, viewFrames, scroll.scrollOffset);
+  const { expandedDay, isExpanded, expandDay, collapseDay } = useExpandedDay(sections);
+  const { isShaking, shakeProgress } = useShakeAnimation();
+  const highlightOffset = useTiltHighlight();
+  const createdWrapperId = route.params?.createdWrapperId;
+
+  useCreatedWrapperReveal(createdWrapperId, viewFrames, scroll, () =>
+    navigation.setParams({ createdWrapperId: undefined })
+  );
+
+  function openPackPreview(range: DayRange): void {
+    navigation.navigate('PackPreview', { range });
+  }
+
   return (
-    <ScreenTemplate
-      footer={
-        <AppButton
-          icon='plus'
-          label={t('wrapperForm.createTitle')}
-          onPress={() => navigation.navigate('WrapperForm')}
-        />
-      }
-    />
+    <CurrentWeekInteractionsContext
+      value={{
+        drag,
+        viewFrames,
+        scrollGesture: scroll.scrollGesture,
+        highlightOffset,
+        shakeProgress,
+        createdWrapperId,
+        expandDay,
+      }}
+    >
+      <View style={layoutStyles.fill}>
+        <ScreenTemplate
+          isScrollable={false}
+          isCovered={isExpanded}
+          header={
+            <CurrentWeekHeader
+              sections={sections}
+              today={today}
+              onPack={() => openPackPreview(sections.range)}
+            />
+          }
+          footer={
+            <ButtonRow>
+              <CravingPauseButton />
+              <AppButton
+                isExpanded
+                icon='plus'
+                label={t('wrapperForm.createTitle')}
+                onPress={() => navigation.navigate('WrapperForm')}
+              />
+            </ButtonRow>
+          }
+          bottomBar={<NavigationToolbar />}
+        >
+          <WeekSectionList
+            sections={sections}
+            today={today}
+            scroll={scroll}
+            onPack={openPackPreview}
+          />
+        </ScreenTemplate>
+        <DayWrapperSheet tableDay={expandedDay} isVisible={isExpanded} onDismiss={collapseDay} />
+        {drag.activeDrag && (
+          <DragOverlay key={drag.activeDrag.id} activeDrag={drag.activeDrag} scroll={scroll} />
+        )}
+        {isShaking && <ParticleAnimation progress={shakeProgress} />}
+      </View>
+    </CurrentWeekInteractionsContext>
   );
 }

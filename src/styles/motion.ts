@@ -23,3 +23,6 @@ export const BOUNCY_SPRING = {
   dampingRatio: 0.58,
   reduceMotion: ReduceMotion.Never,
 } satisfies WithSpringConfig;
+
+/** A finger that moves this far drags. One that stays closer taps or holds. */
+export const DRAG_ACTIVATION_DISTANCE = 8;

@@ -1,6 +1,7 @@
 import { backup } from './en/backup';
 import { common } from './en/common';
 import { erase } from './en/erase';
+import { currentWeek } from './en/currentWeek';
 import { failure } from './en/failure';
 import { insights } from './en/insights';
 import { lock } from './en/lock';
@@ -19,6 +20,7 @@ export const en = {
   backup,
   common,
   erase,
+  currentWeek,
   failure,
   insights,
   lock,

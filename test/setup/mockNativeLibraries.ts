@@ -1,4 +1,8 @@
 import '@shopify/flash-list/jestSetup';
+import { View } from 'react-native';
+
+// React Native's mock of View lacks this method of a native view.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 0, height: 0 });
 
 // The library's mock installs a requestAnimationFrame that fires every millisecond. Fake timers
 // have one that fires every 16, which makes long animations that much faster to run.

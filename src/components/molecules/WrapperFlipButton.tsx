@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, type AccessibilityProps } from 'react-native';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -18,7 +18,7 @@ import { MIN_TOUCH_TARGET, SPACING } from '@styles/spacing';
 const TAG_ROTATION_RATIO = 0.3;
 
 export interface WrapperFlipButtonProps extends Pick<
-  AccessibilityProps,
+  ViewProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   wrapper: Wrapper;

@@ -23,6 +23,8 @@ interface ScreenTemplateProps {
   bottomBar?: ReactNode;
   /** False when `children` scroll by themselves; they then also apply their own margins. */
   isScrollable?: boolean;
+  /** True under a sheet, which then shows the toasts and holds the screen reader's focus. */
+  isCovered?: boolean;
   scrollViewProps?: ScrollViewProps & { ref?: Ref<ScrollViewInstance> };
 }
 
@@ -32,6 +34,7 @@ export function ScreenTemplate({
   footer,
   bottomBar,
   isScrollable = true,
+  isCovered = false,
   scrollViewProps,
   children,
 }: PropsWithChildren<ScreenTemplateProps>): ReactElement {
@@ -40,6 +43,7 @@ export function ScreenTemplate({
 
   return (
     <KeyboardAvoidingView
+      aria-hidden={isCovered}
       behavior='padding'
       // The open keyboard covers the bottom inset.
       keyboardVerticalOffset={-insets.bottom}
@@ -67,7 +71,7 @@ export function ScreenTemplate({
         ) : (
           children
         )}
-        <ToastOutlet />
+        {!isCovered && <ToastOutlet />}
       </View>
       {footer !== undefined && (
         // The shadow fades the content that scrolls under the footer.

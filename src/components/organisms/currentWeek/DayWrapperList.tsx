@@ -1,0 +1,83 @@
+import { Fragment, useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { AppIcon, DAY_PART_ICONS } from '@components/atoms/AppIcon';
+import { SectionLabel } from '@components/atoms/SectionLabel';
+import type { TableDay } from '@domain/weekSections';
+import { useReducedMotion } from '@hooks/useReducedMotion';
+import { layoutStyles } from '@styles/layout';
+import { FIRM_SPRING, SHORT_TIMING } from '@styles/motion';
+import { ICON_SIZE, SCREEN_MARGIN, SPACING } from '@styles/spacing';
+
+import { DayWrapperRow } from './DayWrapperRow';
+
+const EXPAND_SPRING = { ...FIRM_SPRING, duration: 480 };
+const APPROXIMATE_ROW_HEIGHT = 64;
+const DEGREES_PER_ROW = 3;
+/** Rows after this index start as far from their position as the row at this index does. */
+const MAX_ANIMATED_INDEX = 8;
+
+/** The wrappers of one day by part. The rows start as one stack and spread out like a fan. */
+export function DayWrapperList({ tableDay }: { tableDay: TableDay }): ReactElement {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const progress = useSharedValue(0);
+  const { wrappers } = tableDay;
+
+  useEffect(() => {
+    progress.set(isMotionReduced ? withTiming(1, SHORT_TIMING) : withSpring(1, EXPAND_SPRING));
+  }, [isMotionReduced, progress]);
+
+  return (
+    <>
+      {wrappers.map((wrapper, index) => (
+        <Fragment key={`${wrapper.part}:${wrapper.id}`}>
+          {wrapper.part !== wrappers[index - 1]?.part && (
+            <View style={[layoutStyles.row, styles.partLabel]}>
+              <AppIcon name={DAY_PART_ICONS[wrapper.part]} size={ICON_SIZE.sm} />
+              <SectionLabel text={t(`common.dayPart.${wrapper.part}`)} />
+            </View>
+          )}
+          <ExpandingRow
+            index={isMotionReduced ? 0 : Math.min(index, MAX_ANIMATED_INDEX)}
+            progress={progress}
+          >
+            <DayWrapperRow wrapper={wrapper} tableDay={tableDay} />
+          </ExpandingRow>
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+function ExpandingRow({
+  index,
+  progress,
+  children,
+}: PropsWithChildren<{ index: number; progress: SharedValue<number> }>): ReactElement {
+  const expandStyle = useAnimatedStyle(() => {
+    const distance = (1 - progress.get()) * index;
+    return {
+      opacity: Math.min(progress.get(), 1),
+      transform: [
+        { translateY: -distance * APPROXIMATE_ROW_HEIGHT },
+        { rotate: `${distance * DEGREES_PER_ROW}deg` },
+      ],
+    };
+  });
+
+  return <Animated.View style={[styles.row, expandStyle]}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({
+  partLabel: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
+  row: { transformOrigin: 'left' },
+});

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '@components/atoms/AppButton';
+import { DAY_PART_ICONS } from '@components/atoms/AppIcon';
+import { AppIconButton } from '@components/atoms/AppIconButton';
+import { AppText } from '@components/atoms/AppText';
+import { getWrapperRotation } from '@components/atoms/artwork/getWrapperRotation';
+import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
+import { SwipeToDelete } from '@components/molecules/currentWeek/SwipeToDelete';
+import type { TableDay } from '@domain/weekSections';
+import { useIsLargeText } from '@hooks/useIsLargeText';
+import { useServices } from '@hooks/useServices';
+import { useWrapperActions } from '@hooks/useWrapperActions';
+import { useWrapperName } from '@hooks/useWrapperName';
+import { DAY_PARTS } from '@schemas/calendar';
+import type { Wrapper } from '@schemas/wrapper';
+import { layoutStyles } from '@styles/layout';
+import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
+import { formatTimeOfDay } from '@translations/dateFormats';
+
+interface DayWrapperRowProps {
+  wrapper: Wrapper;
+  tableDay: TableDay;
+}
+
+export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { moveWrapper, deleteWrapper } = useWrapperActions();
+  const wrapperName = useWrapperName(wrapper);
+  const isLargeText = useIsLargeText();
+  const [areOptionsVisible, setAreOptionsVisible] = useState(false);
+  const { id, tag } = wrapper;
+  const { minuteOfDay } = clock.getLocalDateTime(Date.parse(wrapper.laidAt));
+  const time = formatTimeOfDay(minuteOfDay, clock.uses24HourFormat());
+
+  return (
+    <SwipeToDelete
+      gestureTestId={`wrapper-swipe-${id}`}
+      isEnabled={!tableDay.isReadOnly}
+      onDelete={() => deleteWrapper(wrapper)}
+    >
+      <View style={[styles.row, !isLargeText && styles.inlineRow]}>
+        <View
+          accessible
+          style={[layoutStyles.row, styles.summary, !isLargeText && layoutStyles.fill]}
+        >
+          <WrapperArtwork
+            shape={wrapper.shape}
+            flavour={wrapper.flavour}
+            size={48}
+            rotationDegrees={getWrapperRotation(id)}
+            isReadOnly={tableDay.isReadOnly}
+          />
+          <View style={layoutStyles.fill}>
+            <AppText variant='tagLarge'>{tag}</AppText>
+            <AppText variant='bodySmall' color='onSurfaceVariant'>
+              {t('currentWeek.list.details', { wrapperName, time })}
+            </AppText>
+          </View>
+        </View>
+        <View style={styles.buttons}>
+          {tableDay.isToday && (
+            <>
+              <AppIconButton
+                icon='pencil-outline'
+                color='onSurfaceVariant'
+                accessibilityLabel={t('currentWeek.list.editLabel', { tag })}
+                onPress={() => navigation.navigate('WrapperForm', { wrapperId: id })}
+              />
+              <AppIconButton
+                icon={areOptionsVisible ? 'chevron-up' : 'dots-horizontal'}
+                color='onSurfaceVariant'
+                accessibilityLabel={t('currentWeek.list.optionsLabel', { tag })}
+                onPress={() => setAreOptionsVisible(!areOptionsVisible)}
+              />
+            </>
+          )}
+          {tableDay.isFuture && (
+            <AppIconButton
+              icon='trash-can-outline'
+              color='onSurfaceVariant'
+              accessibilityLabel={t('currentWeek.list.deleteLabel', { tag })}
+              onPress={() => void deleteWrapper(wrapper)}
+            />
+          )}
+        </View>
+      </View>
+      {tableDay.isToday && areOptionsVisible && (
+        <View style={styles.options}>
+          {DAY_PARTS.filter(part => part !== wrapper.part).map(part => (
+            <AppButton
+              key={part}
+              isCompact
+              isExpanded
+              mode='tonal'
+              icon={DAY_PART_ICONS[part]}
+              label={t('currentWeek.action.moveToPart', { part: t(`common.dayPart.${part}`) })}
+              onPress={() => void moveWrapper(wrapper, { part })}
+            />
+          ))}
+          <AppButton
+            isCompact
+            isExpanded
+            mode='text'
+            icon='trash-can-outline'
+            label={t('currentWeek.action.delete')}
+            accessibilityLabel={t('currentWeek.list.deleteLabel', { tag })}
+            onPress={() => void deleteWrapper(wrapper)}
+          />
+        </View>
+      )}
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  inlineRow: { flexDirection: 'row', alignItems: 'center' },
+  summary: { gap: SPACING.md },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end' },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { PendingWeekBanner } from '@components/molecules/currentWeek/PendingWeekBanner';
+import { SectionDivider } from '@components/molecules/SectionDivider';
+import { CharmNotice } from '@components/organisms/insights/CharmNotice';
+import type { WeekSections } from '@domain/weekSections';
+import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
+import type { CurrentWeekScroll } from '@hooks/useCurrentWeekScroll';
+import { VIEWPORT_KEY } from '@hooks/useViewFrames';
+import type { Day, DayRange } from '@schemas/calendar';
+import { layoutStyles } from '@styles/layout';
+import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
+
+import { AutoPackNotice } from './AutoPackNotice';
+import { DayGroupGrid } from './DayGroupGrid';
+import { OtherWeekSection } from './OtherWeekSection';
+import { TodayGroup } from './TodayGroup';
+
+interface WeekSectionListProps {
+  sections: WeekSections;
+  today: Day;
+  scroll: CurrentWeekScroll;
+  onPack: (range: DayRange) => void;
+}
+
+/** The scrolling content: notices, today, the other six days, and every other unpacked range. */
+export function WeekSectionList({
+  sections,
+  today,
+  scroll,
+  onPack,
+}: WeekSectionListProps): ReactElement {
+  const { t } = useTranslation();
+  const { viewFrames } = useCurrentWeekInteractions();
+  const { scrollViewRef, scrollGesture, handleScroll } = scroll;
+  const currentDay = sections.days.find(({ isToday }) => isToday);
+  const pendingSection = sections.otherSections.find(({ kind }) => kind === 'pending');
+
+  return (
+    <View
+      ref={view => viewFrames.registerView(VIEWPORT_KEY, view)}
+      testID='current-week-viewport'
+      collapsable={false}
+      style={layoutStyles.fill}
+    >
+      <GestureDetector gesture={scrollGesture} touchAction='pan-y'>
+        <Animated.ScrollView
+          ref={scrollViewRef}
+          onScroll={handleScroll}
+          contentContainerStyle={styles.content}
+        >
+          <AutoPackNotice />
+          {pendingSection && (
+            <PendingWeekBanner
+              section={pendingSection}
+              onPress={() => onPack(pendingSection.range)}
+            />
+          )}
+          {currentDay && (
+            <TodayGroup
+              key={today}
+              tableDay={currentDay}
+              isWeekEmpty={sections.wrapperCount === 0}
+              isWeekPacked={sections.isPacked}
+            />
+          )}
+          <CharmNotice />
+          <SectionDivider label={t('currentWeek.otherDaysLabel')} />
+          <DayGroupGrid tableDays={sections.days.filter(({ isToday }) => !isToday)} />
+          {sections.otherSections.map(section => (
+            <OtherWeekSection
+              key={section.range.startDay}
+              section={section}
+              today={today}
+              onPack={() => onPack(section.range)}
+            />
+          ))}
+        </Animated.ScrollView>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+});

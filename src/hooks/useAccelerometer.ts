@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { Acceleration } from '@services/accelerometer';
+
+import { useServices } from './useServices';
+
+/** Calls `onAcceleration` while the screen has the focus and the app is in the foreground. */
+export function useAccelerometer(
+  onAcceleration: (acceleration: Acceleration) => void,
+  isEnabled = true
+): void {
+  const { accelerometer, appLifecycle } = useServices();
+  const navigation = useNavigation();
+  const handleAcceleration = useEffectEvent(onAcceleration);
+
+  // Listeners instead of state: a covered screen is frozen and does not render.
+  useEffect(() => {
+    let stopSensor: (() => void) | undefined;
+
+    function updateSensor(): void {
+      stopSensor?.();
+      const shouldRun = isEnabled && navigation.isFocused() && appLifecycle.getState() === 'active';
+      stopSensor = shouldRun ? accelerometer.subscribe(handleAcceleration) : undefined;
+    }
+
+    updateSensor();
+    const unsubscribeFunctions = [
+      navigation.addListener('focus', updateSensor),
+      navigation.addListener('blur', updateSensor),
+      appLifecycle.subscribe(updateSensor),
+    ];
+    return () => {
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      stopSensor?.();
+    };
+  }, [accelerometer, appLifecycle, isEnabled, navigation]);
+}

@@ -1,0 +1,16 @@
+import type { Pack } from '@schemas/pack';
+import { selectAutoPackedPacks } from '@store/selectors';
+
+import { useJournalStore } from './useJournalStore';
+
+interface AutoPackNotice {
+  packs: Pack[];
+  dismissNotice: () => void;
+}
+
+export function useAutoPackNotice(): AutoPackNotice {
+  return {
+    packs: useJournalStore(selectAutoPackedPacks),
+    dismissNotice: useJournalStore(state => state.dismissAutoPackNotice),
+  };
+}

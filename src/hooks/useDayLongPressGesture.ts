@@ -1,0 +1,21 @@
+import { useLongPressGesture, type LongPressGesture } from 'react-native-gesture-handler';
+
+import type { TableDay } from '@domain/weekSections';
+import { DRAG_ACTIVATION_DISTANCE } from '@styles/motion';
+
+import { useCurrentWeekInteractions } from './useCurrentWeekInteractions';
+
+const LONG_PRESS_DURATION_MS = 500;
+
+/** A stationary hold on a day's group, or on one of its wrappers, expands the day. */
+export function useDayLongPressGesture({ day, wrappers }: TableDay): LongPressGesture {
+  const { expandDay } = useCurrentWeekInteractions();
+  return useLongPressGesture({
+    testID: `day-long-press-${day}`,
+    enabled: wrappers.length > 0,
+    minDuration: LONG_PRESS_DURATION_MS,
+    maxDistance: DRAG_ACTIVATION_DISTANCE,
+    runOnJS: true,
+    onActivate: () => expandDay(day),
+  });
+}

@@ -1,0 +1,188 @@
+import { useRef, useState } from 'react';
+import {
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import {
+  findDropZone,
+  getCenter,
+  getInsertionIndex,
+  getShiftDirections,
+  type DropZone,
+  type Frame,
+  type Point,
+} from '@domain/dropTargets';
+import { listTableDays, type TableDay, type WeekSections } from '@domain/weekSections';
+import { DAY_PARTS, type DayPart } from '@schemas/calendar';
+import type { Wrapper } from '@schemas/wrapper';
+
+import { VIEWPORT_KEY, type ViewFrames } from './useViewFrames';
+import { useWrapperActions } from './useWrapperActions';
+
+export interface DragSource {
+  wrapper: Wrapper;
+  tableDay: TableDay;
+  size: number;
+}
+
+/** Points and frames are relative to the window, as measured at the start of the drag. */
+export interface ActiveDrag extends DragSource {
+  /** Differs between two drags of the same wrapper. */
+  id: number;
+  origin: Point;
+  viewport: Frame;
+  startScrollOffset: number;
+  /** Empty unless the wrapper is dated today. */
+  zones: DropZone[];
+  /** The finger is up and the move, if any, is saved. */
+  isReleased: boolean;
+}
+
+interface DropPreview {
+  part: DayPart;
+  shiftDirections: Record<string, number>;
+}
+
+export interface WrapperDrag {
+  activeDrag: ActiveDrag | null;
+  /** The distance that the finger has moved. */
+  translation: SharedValue<Point>;
+  /** The id of the wrapper under the finger. A second finger starts no drag while it is set. */
+  heldWrapperId: SharedValue<string | null>;
+  dropPreview: DerivedValue<DropPreview | null>;
+  startDrag: (source: DragSource) => void;
+  releaseDrag: (endTranslation: Point, isCanceled: boolean) => void;
+  /** Ends the drag of a wrapper that unmounts under the finger, as today's do at midnight. */
+  abortDrag: (wrapperId: string) => void;
+  clearDrag: (drag: ActiveDrag) => void;
+}
+
+function measureDropZones(
+  { measureFrame }: ViewFrames,
+  sections: WeekSections,
+  { wrapper, tableDay }: DragSource
+): DropZone[] {
+  const partZones = DAY_PARTS.flatMap((part): DropZone[] => {
+    const frame = measureFrame(part);
+    const items = tableDay.wrappers
+      .filter(item => item.part === part && item.id !== wrapper.id)
+      .flatMap(({ id }) => {
+        const itemFrame = measureFrame(id);
+        return itemFrame ? [{ id, frame: itemFrame }] : [];
+      });
+    return frame ? [{ kind: 'part', part, frame, items }] : [];
+  });
+  const dayZones = listTableDays(sections).flatMap(({ day, isFuture }): DropZone[] => {
+    const frame = measureFrame(day);
+    return frame ? [{ kind: isFuture ? 'futureDay' : 'readOnlyDay', frame }] : [];
+  });
+  return [...partZones, ...dayZones];
+}
+
+/** The dragged wrapper's centre, kept inside the viewport and corrected for scrolling. */
+function getDropPoint(drag: ActiveDrag, translation: Point, scrollOffset: number): Point {
+  'worklet';
+  const { origin, viewport, startScrollOffset } = drag;
+  const visibleY = Math.min(
+    Math.max(origin.y + translation.y, viewport.y),
+    viewport.y + viewport.height
+  );
+  return { x: origin.x + translation.x, y: visibleY + scrollOffset - startScrollOffset };
+}
+
+/** Holds the one drag of the screen. React renders at its start, its release and its end only. */
+export function useWrapperDrag(
+  sections: WeekSections,
+  viewFrames: ViewFrames,
+  scrollOffset: SharedValue<number>
+): WrapperDrag {
+  const { moveWrapper, rejectMove } = useWrapperActions();
+  const [activeDrag, setActiveDrag] = useState<ActiveDrag | null>(null);
+  // A quick flick ends before React has rendered its start, so the handlers read this ref.
+  const heldDragRef = useRef<ActiveDrag | null>(null);
+  const translation = useSharedValue<Point>({ x: 0, y: 0 });
+  const heldWrapperId = useSharedValue<string | null>(null);
+
+  const dropPreview = useDerivedValue(() => {
+    if (!activeDrag || activeDrag.isReleased) {
+      return null;
+    }
+    const point = getDropPoint(activeDrag, translation.get(), scrollOffset.get());
+    const zone = findDropZone(activeDrag.zones, point);
+    return zone?.kind === 'part'
+      ? { part: zone.part, shiftDirections: getShiftDirections(zone, point) }
+      : null;
+  });
+
+  function startDrag(source: DragSource): void {
+    const frame = viewFrames.measureFrame(source.wrapper.id);
+    const viewport = viewFrames.measureFrame(VIEWPORT_KEY);
+    if (!frame || !viewport) {
+      return;
+    }
+    heldDragRef.current = {
+      ...source,
+      id: (activeDrag?.id ?? 0) + 1,
+      origin: getCenter(frame),
+      viewport,
+      startScrollOffset: scrollOffset.get(),
+      zones: source.tableDay.isToday ? measureDropZones(viewFrames, sections, source) : [],
+      isReleased: false,
+    };
+    setActiveDrag(heldDragRef.current);
+  }
+
+  async function dropWrapper(drag: ActiveDrag, endTranslation: Point): Promise<void> {
+    const point = getDropPoint(drag, endTranslation, scrollOffset.get());
+    const zone = findDropZone(drag.zones, point);
+    if (!drag.tableDay.isToday) {
+      rejectMove(drag.tableDay.isFuture ? 'futureDay' : 'readOnlyDay');
+    } else if (zone?.kind === 'part') {
+      await moveWrapper(drag.wrapper, { part: zone.part, index: getInsertionIndex(zone, point) });
+    } else if (zone) {
+      rejectMove(zone.kind);
+    }
+  }
+
+  function markReleased(drag: ActiveDrag): void {
+    setActiveDrag(current => (current === drag ? { ...drag, isReleased: true } : current));
+  }
+
+  function releaseDrag(endTranslation: Point, isCanceled: boolean): void {
+    const drag = heldDragRef.current;
+    heldDragRef.current = null;
+    if (drag && isCanceled) {
+      markReleased(drag);
+    } else if (drag) {
+      void dropWrapper(drag, endTranslation).then(() => markReleased(drag));
+    }
+  }
+
+  function abortDrag(wrapperId: string): void {
+    const drag = heldDragRef.current;
+    if (drag?.wrapper.id === wrapperId) {
+      heldDragRef.current = null;
+      heldWrapperId.set(null);
+      rejectMove('readOnlyDay');
+      markReleased(drag);
+    }
+  }
+
+  function clearDrag(drag: ActiveDrag): void {
+    setActiveDrag(current => (current === drag ? null : current));
+  }
+
+  return {
+    activeDrag,
+    translation,
+    heldWrapperId,
+    dropPreview,
+    startDrag,
+    releaseDrag,
+    abortDrag,
+    clearDrag,
+  };
+}
