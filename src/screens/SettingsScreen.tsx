@@ -5,6 +5,8 @@ import { ButtonListRow } from '@components/molecules/ListRow';
 import { ListSection } from '@components/molecules/ListSection';
 import { ScreenHeader } from '@components/molecules/ScreenHeader';
 import { AppFooter } from '@components/molecules/settings/AppFooter';
+import { EraseJournalRow } from '@components/organisms/journalData/EraseJournalRow';
+import { JournalDataRows } from '@components/organisms/journalData/JournalDataRows';
 import { AppearanceCard } from '@components/organisms/settings/AppearanceCard';
 import { ClearingDayRow } from '@components/organisms/settings/ClearingDayRow';
 import { DeleteCurrentWeekRow } from '@components/organisms/settings/DeleteCurrentWeekRow';
@@ -29,12 +31,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <FeedbackRows />
       </ListSection>
       <ListSection title={t('settings.section.journal')}>
+        <JournalDataRows />
         <ButtonListRow
           icon='replay'
           title={t('settings.replayOnboarding')}
           onPress={() => navigation.navigate('OnboardingReplay')}
         />
         <DeleteCurrentWeekRow />
+        <EraseJournalRow />
       </ListSection>
       <AppFooter version={appVersion} />
     </ScreenTemplate>
