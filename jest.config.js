@@ -21,7 +21,7 @@ function createProject(displayName, preset, testMatch) {
     resolver: 'react-native-reanimated/jest/resolver',
     transform: addReactCompiler(preset.transform),
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|@react-navigation|expo|@expo|@shopify/flash-list|standard-navigation))',
+      '/node_modules/(?!(react-native|@react-native|@react-navigation|expo|@expo|@shopify/flash-list|standard-navigation|fast-check))',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
