@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { AppButton } from '@components/atoms/AppButton';
+import { AppText } from '@components/atoms/AppText';
 import { PageIndicator } from '@components/atoms/PageIndicator';
 import { SectionLabel } from '@components/atoms/SectionLabel';
 import {
@@ -16,6 +17,7 @@ import {
   ONBOARDING_TOPICS,
 } from '@components/molecules/onboarding/OnboardingPanel';
 import { WeekdayPicker } from '@components/molecules/WeekdayPicker';
+import { RestoreBackupButton } from '@components/organisms/journalData/RestoreBackupButton';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useOnboarding } from '@hooks/useOnboarding';
@@ -24,6 +26,7 @@ import { useToast } from '@hooks/useToast';
 import type { ScreenProps } from '@navigation/routes';
 import type { Weekday } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
+import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
 const LAST_PAGE_INDEX = ONBOARDING_TOPICS.length - 1;
 const PAGE_SNAP_TOLERANCE = 1;
@@ -68,6 +71,23 @@ export function OnboardingScreen({
   return (
     <ScreenTemplate
       isScrollable={false}
+      header={
+        <View style={styles.header}>
+          <AppText variant='titleLarge' color='primary' allowFontScaling={false}>
+            {t('common.appName')}
+          </AppText>
+          {isReplay ? (
+            <AppButton
+              mode='text'
+              isCompact
+              label={t('common.close')}
+              onPress={() => navigation.goBack()}
+            />
+          ) : (
+            <RestoreBackupButton />
+          )}
+        </View>
+      }
       footer={
         <View style={layoutStyles.row}>
           <View style={layoutStyles.fill}>
@@ -80,9 +100,6 @@ export function OnboardingScreen({
               })}
             />
           </View>
-          {isReplay && (
-            <AppButton mode='text' label={t('common.close')} onPress={() => navigation.goBack()} />
-          )}
           <View style={styles.mainButton}>
             {pageIndex < LAST_PAGE_INDEX ? (
               <AppButton label={t('onboarding.next')} onPress={showNextPage} />
@@ -127,5 +144,13 @@ export function OnboardingScreen({
 }
 
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SPACING.xs,
+  },
   mainButton: { minWidth: 120 },
 });

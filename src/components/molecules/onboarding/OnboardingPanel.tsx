@@ -37,11 +37,6 @@ export function OnboardingPanel({
     <ScrollView aria-hidden={!isActive} style={{ width }} contentContainerStyle={styles.content}>
       <TopicScene />
       <View style={[styles.text, !isShortScreen && styles.tallScreenText]}>
-        {!isShortScreen && (
-          <AppText variant='labelMedium' color='primary'>
-            {t('common.appName')}
-          </AppText>
-        )}
         <AppText role='heading' variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}>
           {title}
         </AppText>
