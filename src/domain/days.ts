@@ -4,17 +4,22 @@ import type { Day, DayRange, LocalDateTime, Weekday } from '@schemas/calendar';
 
 const DAYS_PER_WEEK = 7;
 
+/** `Date.parse` reads a date without a time as UTC, and is much faster than moment's parser. */
+function parseDay(day: Day): moment.Moment {
+  return moment.utc(Date.parse(day));
+}
+
 /** `toISOString` writes ASCII digits in every locale, which `format` does not. */
 function toDay(date: moment.Moment): Day {
   return date.toISOString().slice(0, 10);
 }
 
 export function addDays(day: Day, dayCount: number): Day {
-  return toDay(moment.utc(day).add(dayCount, 'days'));
+  return toDay(parseDay(day).add(dayCount, 'days'));
 }
 
 export function getWeekday(day: Day): Weekday {
-  return moment.utc(day).day() as Weekday;
+  return parseDay(day).day() as Weekday;
 }
 
 export function getYear(day: Day): string {
@@ -35,11 +40,8 @@ export function getWeekRange(day: Day, clearingDay: Weekday): DayRange {
 }
 
 export function listDays({ startDay, endDay }: DayRange): Day[] {
-  const days: Day[] = [];
-  for (const date = moment.utc(startDay); toDay(date) <= endDay; date.add(1, 'days')) {
-    days.push(toDay(date));
-  }
-  return days;
+  const dayCount = parseDay(endDay).diff(parseDay(startDay), 'days') + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDay, index));
 }
 
 export function isDayInRange(day: Day, range: DayRange): boolean {

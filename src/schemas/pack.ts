@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { daySchema, instantSchema } from './calendar';
 import { flavourSchema, shapeSchema } from './wrapper';
 
-const countSchema = z.int().nonnegative();
-
+// The summary is derived from the archive and only displayed, so its counts have no range checks.
+// Every launch validates every pack, and such checks would double that time.
 const packSummarySchema = z.object({
-  count: countSchema,
-  bareDays: countSchema,
-  byPart: z.object({ morning: countSchema, noon: countSchema, evening: countSchema }),
+  count: z.number(),
+  bareDays: z.number(),
+  byPart: z.object({ morning: z.number(), noon: z.number(), evening: z.number() }),
   topShape: shapeSchema.nullable(),
   topFlavour: flavourSchema.nullable(),
 });
