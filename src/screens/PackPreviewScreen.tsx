@@ -6,6 +6,7 @@ import { PackAnimation } from '@components/molecules/packPreview/PackAnimation';
 import { PackFadeIn } from '@components/molecules/packPreview/PackFadeIn';
 import { ScreenHeader } from '@components/molecules/ScreenHeader';
 import { ChartCaption } from '@components/molecules/weekSummary/ChartCaption';
+import { DayCountList } from '@components/molecules/weekSummary/DayCountList';
 import { WeekSummaryChart } from '@components/molecules/weekSummary/WeekSummaryChart';
 import { WeekSummaryDetails } from '@components/molecules/weekSummary/WeekSummaryDetails';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
@@ -66,6 +67,7 @@ export function PackPreviewScreen({ navigation, route }: ScreenProps<'PackPrevie
         body={count > 0 ? t('packPreview.body', { count }) : t('packPreview.emptyBody')}
       />
       <WeekSummaryDetails summary={summary} />
+      <DayCountList summary={summary} />
     </ScreenTemplate>
   );
 }

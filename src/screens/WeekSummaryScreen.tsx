@@ -5,6 +5,7 @@ import { AppButton } from '@components/atoms/AppButton';
 import { InlineMessage } from '@components/atoms/InlineMessage';
 import { ScreenHeader } from '@components/molecules/ScreenHeader';
 import { ChartCaption } from '@components/molecules/weekSummary/ChartCaption';
+import { DayCountList } from '@components/molecules/weekSummary/DayCountList';
 import { WeekSummaryChart } from '@components/molecules/weekSummary/WeekSummaryChart';
 import { WeekSummaryDetails } from '@components/molecules/weekSummary/WeekSummaryDetails';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
@@ -43,6 +44,7 @@ export function WeekSummaryScreen({ navigation }: ScreenProps<'WeekSummary'>): R
         <ChartCaption title={t('weekSummary.emptyTitle')} body={t('weekSummary.emptyBody')} />
       )}
       <WeekSummaryDetails summary={summary} />
+      <DayCountList summary={summary} />
     </ScreenTemplate>
   );
 }

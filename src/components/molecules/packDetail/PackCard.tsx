@@ -28,9 +28,8 @@ export interface PackCardProps {
 /** Opaque and rectangular. Every length is proportional to `width`, the text included. */
 export function PackCard({ summary, hasTags, width, ref }: PackCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, dark } = useAppTheme();
+  const { colors } = useAppTheme();
   const scale = width / CARD_GRID.width;
-  const headerTextColor = dark ? 'onPrimaryContainer' : 'onPrimary';
   const longTitle = formatDayRange(summary.range, 'dayMonthYear');
   const isFullWeek = summary.days.length === WEEKDAYS.length;
 
@@ -52,12 +51,12 @@ export function PackCard({ summary, hasTags, width, ref }: PackCardProps): React
       style={{ width, height: CARD_GRID.height * scale, backgroundColor: colors.background }}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <PackCardBackground scale={scale} headerColor={dark ? 'primaryContainer' : 'primary'} />
+        <PackCardBackground scale={scale} />
         <View style={[styles.band, { top: 12 * scale }]}>
-          <ArtworkText variant='labelMedium' color={headerTextColor} fontSize={12 * scale}>
+          <ArtworkText variant='labelMedium' color='onPrimary' fontSize={12 * scale}>
             {t(isFullWeek ? 'packDetail.card.eyebrow' : 'packDetail.card.shortRangeEyebrow')}
           </ArtworkText>
-          <ArtworkText variant='titleLarge' color={headerTextColor} fontSize={22 * scale}>
+          <ArtworkText variant='titleLarge' color='onPrimary' fontSize={22 * scale}>
             {longTitle.length > MAX_TITLE_LENGTH
               ? formatDayRange(summary.range, 'shortDayMonthYear')
               : longTitle}

@@ -4,7 +4,6 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '@hooks/useAppTheme';
 import { PAPER_COLORS } from '@styles/artworkColors';
-import type { ColorRole } from '@styles/theme';
 
 /** The card is laid out on a grid of this size, in the proportions of the shared image. */
 export const CARD_GRID = { width: 360, height: 480 };
@@ -13,14 +12,9 @@ const STRIPE_WIDTH = 24;
 const STRIPE_OFFSETS = Array.from({ length: 10 }, (_, index) => (2 * index + 1) * STRIPE_WIDTH);
 const HEADER_PATH = `M0 0v64${'a12 10 0 0 0 24 0'.repeat(CARD_GRID.width / STRIPE_WIDTH)}V0z`;
 
-interface PackCardBackgroundProps {
-  scale: number;
-  headerColor: ColorRole;
-}
-
 /** A gingham pattern below a scalloped header. */
-export function PackCardBackground({ scale, headerColor }: PackCardBackgroundProps): ReactElement {
-  const { colors, dark } = useAppTheme();
+export function PackCardBackground({ scale }: { scale: number }): ReactElement {
+  const { colors } = useAppTheme();
   const { width, height } = CARD_GRID;
 
   return (
@@ -31,7 +25,7 @@ export function PackCardBackground({ scale, headerColor }: PackCardBackgroundPro
       preserveAspectRatio='none'
       style={StyleSheet.absoluteFill}
     >
-      <G fill={colors.primaryContainer} fillOpacity={dark ? 0.2 : 0.6}>
+      <G fill={colors.primaryContainer} fillOpacity={0.7}>
         {STRIPE_OFFSETS.map(offset => (
           <G key={offset}>
             <Rect x={offset} width={STRIPE_WIDTH} height={height} />
@@ -40,7 +34,7 @@ export function PackCardBackground({ scale, headerColor }: PackCardBackgroundPro
         ))}
       </G>
       <Path d={HEADER_PATH} transform='translate(0 3)' fill={PAPER_COLORS.shadow} opacity={0.12} />
-      <Path d={HEADER_PATH} fill={colors[headerColor]} />
+      <Path d={HEADER_PATH} fill={colors.primary} />
     </Svg>
   );
 }

@@ -2,17 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ArtworkText } from '@components/atoms/ArtworkText';
-import { layoutStyles } from '@styles/layout';
 import { PAPER_COLORS } from '@styles/artworkColors';
+import { layoutStyles } from '@styles/layout';
 
-const MAX_FONT_SIZE = 14.5;
-/** The font size times the character count of the longest line that fits. */
-const LINE_CAPACITY = 156;
+import { estimateTextWidth } from './estimateTextWidth';
+
+const MAX_FONT_SIZE = 16;
+const MAX_TWO_LINE_FONT_SIZE = 13.5;
+const TEXT_WIDTH = 98;
+const TEXT_WIDTH_BESIDE_ARTWORK = 70;
 
 export interface PackCardLabelContent {
-  /** Small text above `lines`. */
+  /** Small text above `text`. */
   caption?: string;
-  lines: string[];
+  text: string;
   artwork?: ReactNode;
   borderColor?: string;
 }
@@ -22,18 +25,27 @@ interface PackCardLabelProps extends PackCardLabelContent {
   rotationDegrees: number;
 }
 
+/** Sets `text` on one line if it stays large enough, and otherwise sets one word on each line. */
+function fitText(text: string, maxWidth: number): { lines: string[]; fontSize: number } {
+  const oneLineFontSize = maxWidth / estimateTextWidth(text);
+  if (oneLineFontSize >= MAX_TWO_LINE_FONT_SIZE) {
+    return { lines: [text], fontSize: Math.min(oneLineFontSize, MAX_FONT_SIZE) };
+  }
+  const lines = text.split(' ');
+  const widestLineFontSize = maxWidth / Math.max(...lines.map(estimateTextWidth));
+  return { lines, fontSize: Math.min(widestLineFontSize, MAX_TWO_LINE_FONT_SIZE) };
+}
+
 /** A paper label of a fixed size. Three fit side by side on the card. */
 export function PackCardLabel({
   caption,
-  lines,
+  text,
   artwork,
   borderColor = PAPER_COLORS.outline,
   scale,
   rotationDegrees,
 }: PackCardLabelProps): ReactElement {
-  const longestLineLength = Math.max(...lines.map(line => line.length));
-  const capacity = artwork ? 0.8 * LINE_CAPACITY : LINE_CAPACITY;
-  const fontSize = Math.min(MAX_FONT_SIZE, capacity / longestLineLength) * scale;
+  const { lines, fontSize } = fitText(text, artwork ? TEXT_WIDTH_BESIDE_ARTWORK : TEXT_WIDTH);
 
   return (
     <View
@@ -43,7 +55,7 @@ export function PackCardLabel({
         {
           width: 108 * scale,
           height: 44 * scale,
-          gap: 3 * scale,
+          gap: 5 * scale,
           borderRadius: 9 * scale,
           borderWidth: 1.6 * scale,
           borderColor,
@@ -62,7 +74,7 @@ export function PackCardLabel({
           <ArtworkText
             key={index}
             variant={caption === undefined ? 'tagMedium' : 'titleMedium'}
-            fontSize={fontSize}
+            fontSize={fontSize * scale}
             style={styles.text}
           >
             {line}

@@ -17,7 +17,7 @@ const ROTATIONS_DEGREES = [-3, 1.5, -1.5];
 export const MAX_CARD_LABEL_COUNT = ROTATIONS_DEGREES.length;
 
 function getTagLabel({ tag, flavour }: Wrapper): PackCardLabelContent {
-  return { lines: tag.split(' '), borderColor: FLAVOUR_COLORS[flavour].fill };
+  return { text: tag, borderColor: FLAVOUR_COLORS[flavour].stroke };
 }
 
 function getSummaryLabels(
@@ -26,23 +26,23 @@ function getSummaryLabels(
   scale: number
 ): PackCardLabelContent[] {
   if (!topShape || !topFlavour) {
-    return [{ lines: [t('packDetail.card.empty')] }];
+    return [{ text: t('packDetail.card.empty') }];
   }
   const peakPart = getPeakDayPart(byPart);
   return [
     {
       caption: t('weekSummary.topShape'),
-      lines: [t(`common.shape.${topShape}`)],
+      text: t(`common.shape.${topShape}`),
       artwork: <WrapperArtwork shape={topShape} flavour={topFlavour} size={32 * scale} />,
     },
     {
       caption: t('weekSummary.topFlavour'),
-      lines: [t(`common.flavour.${topFlavour}`)],
+      text: t(`common.flavour.${topFlavour}`),
       artwork: <FlavourSwatch flavour={topFlavour} size={22 * scale} />,
     },
     {
       caption: t('packDetail.card.peakPart'),
-      lines: [t(peakPart ? `common.dayPart.${peakPart}` : 'packDetail.card.noPeakPart')],
+      text: t(peakPart ? `common.dayPart.${peakPart}` : 'packDetail.card.noPeakPart'),
     },
   ];
 }

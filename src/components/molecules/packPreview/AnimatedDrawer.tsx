@@ -22,7 +22,7 @@ export function AnimatedDrawer({
   scale,
   children,
 }: PropsWithChildren<AnimationLayerProps>): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const frame = getSquareFrame({ x: 0, y: DRAWER_CENTER_Y }, LAYER_SIZE, scale);
   const svgProps = { width: frame.width, height: frame.height, viewBox: VIEW_BOX };
   const outline = { stroke: colors.primary, strokeWidth: 2, strokeLinejoin: 'round' } as const;
@@ -51,9 +51,9 @@ export function AnimatedDrawer({
     <>
       <Animated.View style={[frame, cabinetStyle]}>
         <Svg {...svgProps}>
-          <Ellipse cy={78} rx={128} ry={6} fill={PAPER_COLORS.shadow} opacity={0.1} />
+          <Ellipse cy={124} rx={128} ry={6} fill={PAPER_COLORS.shadow} opacity={0.1} />
           <G fill={colors.primaryContainer} {...outline}>
-            <Path d='M-104 54l4 24h12l6-24zM104 54l-4 24h-12l-6-24z' />
+            <Path d='M-108 54l-2 70h10l16-70zM108 54l2 70h-10l-16-70z' />
             <Rect x={-118} y={-58} width={236} height={114} rx={10} fill={colors.surfaceVariant} />
             <Rect x={-130} y={-68} width={260} height={16} rx={8} />
           </G>
@@ -62,7 +62,10 @@ export function AnimatedDrawer({
       <Animated.View style={[frame, sidesStyle]}>
         <Svg {...svgProps}>
           <Path d='M-101-40H101L116 12V40H-116V12z' fill={colors.primaryContainer} {...outline} />
-          <Path d='M-93-39H93L107 12V39H-107V12z' fill={PAPER_COLORS.shadow} opacity={0.55} />
+          <Path
+            d='M-93-39H93L107 12V39H-107V12z'
+            fill={dark ? colors.background : colors.primary}
+          />
         </Svg>
       </Animated.View>
       {children}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -16,8 +16,8 @@ import { AnimatedPack } from './AnimatedPack';
 import { GatheringWrapper } from './GatheringWrapper';
 import { getPhaseProgress, PACK_ANIMATION_DURATION_MS, PHASES } from './packTimeline';
 
-/** The chart, and the open drawer below it, in the units of the chart's grid. */
-const SCENE_HEIGHT = 500;
+/** The chart, and the drawer's cabinet below it, in the units of the chart's grid. */
+const SCENE_HEIGHT = 490;
 
 interface PackAnimationProps {
   summary: WeekSummary;
@@ -31,6 +31,15 @@ export function PackAnimation({ summary, chartSize, onEnd }: PackAnimationProps)
   const elapsedMs = useTimeline(PACK_ANIMATION_DURATION_MS, onEnd);
   const scale = chartSize / CHART_GRID_SIZE;
 
+  const sceneHeight = SCENE_HEIGHT * scale;
+  const [availableHeight, setAvailableHeight] = useState(0);
+  const centeringOffset = Math.max(0, availableHeight - sceneHeight) / 2;
+
+  const sceneStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: centeringOffset * getPhaseProgress(elapsedMs.get(), PHASES.centerScene) },
+    ],
+  }));
   const chartStyle = useAnimatedStyle(() => {
     const progress = getPhaseProgress(elapsedMs.get(), PHASES.hideChart);
     return { opacity: 1 - progress, transform: [{ scale: 1 - 0.12 * progress }] };
@@ -43,30 +52,33 @@ export function PackAnimation({ summary, chartSize, onEnd }: PackAnimationProps)
     <View
       aria-hidden
       testID='pack-animation'
-      style={[styles.scene, { width: chartSize, height: SCENE_HEIGHT * scale }]}
+      style={layoutStyles.fill}
+      onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
     >
-      <Animated.View needsOffscreenAlphaCompositing style={chartStyle}>
-        <WeekSummaryChart summary={summary} size={chartSize} hasWrappers={false} />
+      <Animated.View style={[styles.scene, { width: chartSize, height: sceneHeight }, sceneStyle]}>
+        <Animated.View needsOffscreenAlphaCompositing style={chartStyle}>
+          <WeekSummaryChart summary={summary} size={chartSize} hasWrappers={false} />
+        </Animated.View>
+        <Animated.View
+          style={[layoutStyles.centered, styles.title, { height: chartSize }, titleStyle]}
+        >
+          <ChartCaption
+            title={t('packPreview.createdTitle')}
+            body={formatDayRange(summary.range, 'dayMonth')}
+          />
+        </Animated.View>
+        {getWrapperPlacements(summary.days).map(placement => (
+          <GatheringWrapper
+            key={placement.wrapper.id}
+            placement={placement}
+            elapsedMs={elapsedMs}
+            scale={scale}
+          />
+        ))}
+        <AnimatedDrawer elapsedMs={elapsedMs} scale={scale}>
+          <AnimatedPack flavour={summary.topFlavour} elapsedMs={elapsedMs} scale={scale} />
+        </AnimatedDrawer>
       </Animated.View>
-      <Animated.View
-        style={[layoutStyles.centered, styles.title, { height: chartSize }, titleStyle]}
-      >
-        <ChartCaption
-          title={t('packPreview.createdTitle')}
-          body={formatDayRange(summary.range, 'dayMonth')}
-        />
-      </Animated.View>
-      {getWrapperPlacements(summary.days).map(placement => (
-        <GatheringWrapper
-          key={placement.wrapper.id}
-          placement={placement}
-          elapsedMs={elapsedMs}
-          scale={scale}
-        />
-      ))}
-      <AnimatedDrawer elapsedMs={elapsedMs} scale={scale}>
-        <AnimatedPack flavour={summary.topFlavour} elapsedMs={elapsedMs} scale={scale} />
-      </AnimatedDrawer>
     </View>
   );
 }

@@ -7,6 +7,7 @@ export const PACK_ANIMATION_DURATION_MS = 2900;
 export const PHASES = {
   gatherWrappers: [0, 560],
   hideChart: [150, 600],
+  centerScene: [150, 900],
   showBox: [430, 720],
   verticalThread: [720, 920],
   horizontalThread: [860, 1060],

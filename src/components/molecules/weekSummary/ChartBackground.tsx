@@ -10,9 +10,9 @@ import { CHART_GRID_SIZE, getPolarPoint, WRAPPER_RING_RADIUS } from './chartLayo
 
 const SCALLOP_COUNT = 35;
 const RIM_RADIUS = 168;
-const INNER_RADIUS = 126;
+const INNER_RADIUS = 124;
 const CENTER_RADIUS = 40;
-const RIM_DOT_RADII = [139, 149, 159];
+const RIM_DOT_RADII = [137, 147, 157];
 
 const RIM_PATH = Array.from({ length: SCALLOP_COUNT + 1 }, (_, index) => {
   const { x, y } = getPolarPoint((index + 0.5) / SCALLOP_COUNT, RIM_RADIUS);

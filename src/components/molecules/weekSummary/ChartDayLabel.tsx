@@ -11,9 +11,9 @@ import { formatDay } from '@translations/dateFormats';
 
 import { getPolarPoint, getSquareFrame } from './chartLayout';
 
-const LABEL_RING_RADIUS = 150;
-const LABEL_SIZE = 44;
-const FONT_SIZE = 13.5;
+const LABEL_RING_RADIUS = 147;
+const LABEL_SIZE = 42;
+const FONT_SIZE = 14;
 
 interface ChartDayLabelProps {
   daySummary: DaySummary;
@@ -46,12 +46,7 @@ export function ChartDayLabel({
         {formatDay(day, 'shortWeekday')}
       </ArtworkText>
       {wrappers.length > 0 && (
-        <ArtworkText
-          variant='titleMedium'
-          color={color}
-          fontSize={fontSize}
-          style={secondLineStyle}
-        >
+        <ArtworkText variant='bodySmall' color={color} fontSize={fontSize} style={secondLineStyle}>
           {t('weekSummary.dayCount', { count: wrappers.length })}
         </ArtworkText>
       )}

@@ -7,7 +7,7 @@ import { SurfaceCard } from '@components/atoms/SurfaceCard';
 import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';
 
-export const FAVOURITE_ARTWORK_SIZE = 44;
+export const FAVOURITE_ARTWORK_SIZE = 40;
 
 interface FavouriteCardProps {
   artwork: ReactNode;
@@ -26,7 +26,7 @@ export function FavouriteCard({ artwork, name, value }: FavouriteCardProps): Rea
     >
       <View style={[layoutStyles.centered, styles.artwork]}>{artwork}</View>
       <View style={layoutStyles.shrink}>
-        <AppText variant='labelMedium' color='onSurfaceVariant'>
+        <AppText variant='labelSmall' color='onSurfaceVariant'>
           {name}
         </AppText>
         <AppText variant='titleMedium'>{value}</AppText>

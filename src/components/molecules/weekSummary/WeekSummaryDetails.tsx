@@ -5,19 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@components/atoms/AppText';
 import { FlavourSwatch } from '@components/atoms/artwork/FlavourSwatch';
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
-import { SurfaceCard } from '@components/atoms/SurfaceCard';
 import type { WeekSummary } from '@domain/weekSummary';
-import { useIsLargeText } from '@hooks/useIsLargeText';
 import { SPACING } from '@styles/spacing';
 
 import { DayPartBars } from './DayPartBars';
 import { FAVOURITE_ARTWORK_SIZE, FavouriteCard } from './FavouriteCard';
-import { formatDayCounts, formatEmptyDays } from './formatWeekSummary';
+import { formatEmptyDays } from './formatWeekSummary';
 
 /** The figures that accompany a `WeekSummaryChart`. A week without wrappers has none. */
 export function WeekSummaryDetails({ summary }: { summary: WeekSummary }): ReactElement | null {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const { days, bareDays, byPart, topShape, topFlavour } = summary;
 
   if (!topShape || !topFlavour) {
@@ -26,20 +23,7 @@ export function WeekSummaryDetails({ summary }: { summary: WeekSummary }): React
 
   return (
     <>
-      {/* The chart's labels do not scale, so large text repeats them as a list. */}
-      {isLargeText && (
-        <SurfaceCard>
-          <AppText role='heading' variant='titleMedium'>
-            {t('weekSummary.dayCountsTitle')}
-          </AppText>
-          {formatDayCounts(t, days).map(dayCount => (
-            <AppText key={dayCount} variant='bodySmall' color='onSurfaceVariant'>
-              {dayCount}
-            </AppText>
-          ))}
-        </SurfaceCard>
-      )}
-      {!isLargeText && bareDays > 0 && (
+      {bareDays > 0 && (
         <AppText variant='bodyMedium' color='onSurfaceVariant' isCentered>
           {formatEmptyDays(t, days)}
         </AppText>
@@ -62,7 +46,7 @@ export function WeekSummaryDetails({ summary }: { summary: WeekSummary }): React
           name={t('weekSummary.topFlavour')}
           value={t(`common.flavour.${topFlavour}`)}
           artwork={
-            <FlavourSwatch flavour={topFlavour} size={FAVOURITE_ARTWORK_SIZE - SPACING.sm} />
+            <FlavourSwatch flavour={topFlavour} size={FAVOURITE_ARTWORK_SIZE - SPACING.xs} />
           }
         />
       </View>
@@ -71,5 +55,5 @@ export function WeekSummaryDetails({ summary }: { summary: WeekSummary }): React
 }
 
 const styles = StyleSheet.create({
-  favourites: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  favourites: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -3,12 +3,12 @@ import type { Wrapper } from '@schemas/wrapper';
 
 /** Lengths are in the units of a square grid of this size. Points are relative to its centre. */
 export const CHART_GRID_SIZE = 360;
-export const WRAPPER_RING_RADIUS = 85;
+export const WRAPPER_RING_RADIUS = 83;
 
 /** Limits the drawing only. The labels give the full counts. */
 const MAX_DRAWN_WRAPPER_COUNT = 49;
-const MIN_WRAPPER_SIZE = 32;
-const MAX_WRAPPER_SIZE = 62;
+const MIN_WRAPPER_SIZE = 35;
+const MAX_WRAPPER_SIZE = 66;
 
 export interface Point {
   x: number;
@@ -53,11 +53,11 @@ export function getWrapperPlacements(days: readonly DaySummary[]): WrapperPlacem
   return days.flatMap((day, dayIndex) => {
     const wrappers = day.wrappers.slice(0, maxCountPerDay);
     const spacing = (2 * Math.PI * WRAPPER_RING_RADIUS) / (days.length * wrappers.length);
-    const size = Math.min(MIN_WRAPPER_SIZE + spacing / 2, MAX_WRAPPER_SIZE);
-    const ringOffset = 0.85 * (MAX_WRAPPER_SIZE - size);
+    const size = Math.min(MIN_WRAPPER_SIZE + 0.55 * spacing, MAX_WRAPPER_SIZE);
+    const ringOffset = 0.75 * (MAX_WRAPPER_SIZE - size);
 
     return wrappers.map((wrapper, index) => {
-      const sectorOffset = 0.9 * ((index + 0.5) / wrappers.length - 0.5);
+      const sectorOffset = 0.85 * ((index + 0.5) / wrappers.length - 0.5);
       const radius = WRAPPER_RING_RADIUS + (index % 2 === 0 ? ringOffset : -ringOffset);
       return { wrapper, size, ...getPolarPoint((dayIndex + sectorOffset) / days.length, radius) };
     });

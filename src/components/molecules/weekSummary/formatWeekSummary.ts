@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import type { DaySummary, WeekSummary } from '@domain/weekSummary';
 import { formatDay } from '@translations/dateFormats';
 
-/** For example "Monday: 2 wrappers". Days that are neither filled nor empty have no entry. */
-export function formatDayCounts(t: TFunction, days: readonly DaySummary[]): string[] {
+/** For example "Monday: 2 wrappers". A day without wrappers has an entry only if `isEmpty`. */
+function formatDayCounts(t: TFunction, days: readonly DaySummary[]): string[] {
   return days
     .filter(({ wrappers, isEmpty }) => isEmpty || wrappers.length > 0)
     .map(({ day, wrappers, isEmpty }) =>
@@ -27,7 +27,7 @@ export function formatEmptyDays(t: TFunction, days: readonly DaySummary[]): stri
     .filter(({ isEmpty }) => isEmpty)
     .map(({ day }) => formatDay(day, 'weekday'));
   const leadingItems = weekdays.slice(0, -1).join(', ');
-  const lastItem = weekdays.at(-1);
+  const lastItem = weekdays.at(-1) ?? '';
   return t('weekSummary.emptyDays', {
     count: weekdays.length,
     days: leadingItems ? t('weekSummary.list', { leadingItems, lastItem }) : lastItem,

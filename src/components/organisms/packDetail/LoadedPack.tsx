@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 
 import { AppButton } from '@components/atoms/AppButton';
 import { AppText } from '@components/atoms/AppText';
@@ -17,9 +18,11 @@ import type { WeekSummary } from '@domain/weekSummary';
 import { useArtworkWidth } from '@hooks/useArtworkWidth';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { usePackSharing } from '@hooks/usePackSharing';
+import { useSetting } from '@hooks/useSetting';
 import { PAPER_COLORS } from '@styles/artworkColors';
 import { layoutStyles } from '@styles/layout';
 import { RADIUS } from '@styles/spacing';
+import { createTheme } from '@styles/theme';
 
 interface LoadedPackProps {
   header: ReactNode;
@@ -34,6 +37,8 @@ export function LoadedPack({ header, summary, onRestore }: LoadedPackProps): Rea
   const { viewRef, shareImage } = usePackSharing(summary.range.startDay);
   const [hasTags, setHasTags] = useState(false);
   const hasWrappers = summary.count > 0;
+  // The card previews the shared image, which is the same in light and dark.
+  const cardTheme = createTheme(useSetting('icing'), 'light');
 
   // Two buttons with large labels would cover too much of a small screen, so this one scrolls.
   const restoreButton = (
@@ -42,7 +47,9 @@ export function LoadedPack({ header, summary, onRestore }: LoadedPackProps): Rea
 
   return (
     <View style={layoutStyles.fill}>
-      <PackImageSource ref={viewRef} summary={summary} hasTags={hasTags} />
+      <ThemeProvider theme={cardTheme}>
+        <PackImageSource ref={viewRef} summary={summary} hasTags={hasTags} />
+      </ThemeProvider>
       <ScreenTemplate
         header={header}
         footer={
@@ -58,7 +65,9 @@ export function LoadedPack({ header, summary, onRestore }: LoadedPackProps): Rea
         }
       >
         <View style={styles.card}>
-          <PackCard summary={summary} hasTags={hasTags} width={cardWidth} />
+          <ThemeProvider theme={cardTheme}>
+            <PackCard summary={summary} hasTags={hasTags} width={cardWidth} />
+          </ThemeProvider>
         </View>
         {hasWrappers && (
           <SurfaceCard isFullBleed>
