@@ -36,3 +36,13 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
   }
   return { __esModule: true, default: Object.assign(Icon, { font, glyphMap }) };
 });
+
+// Testing Library replaces the fake timers when it loads. React's scheduler would keep the
+// setImmediate of the discarded ones, and never render an update that starts outside act.
+jest.mock('scheduler', () => {
+  const { setImmediate } = globalThis;
+  Object.assign(globalThis, { setImmediate: (callback: () => void) => setTimeout(callback, 0) });
+  const scheduler = jest.requireActual('scheduler');
+  Object.assign(globalThis, { setImmediate });
+  return scheduler;
+});
