@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { IllustratedMessage, MESSAGE_ARTWORK_SIZE } from '@components/molecules/IllustratedMessage';
@@ -24,6 +25,11 @@ export function PackListScreen({ navigation }: ScreenProps<'PackList'>): ReactEl
   const resultCountText =
     result && t('packList.resultCount', { matchCount: packs.length, packCountText });
   useAnnouncement(isResultComplete ? resultCountText : null);
+
+  function openPack(packId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('PackDetail', { packId });
+  }
 
   if (allPacks.length === 0) {
     return (
@@ -52,7 +58,7 @@ export function PackListScreen({ navigation }: ScreenProps<'PackList'>): ReactEl
           packs={packs}
           query={query}
           matchedWords={result?.matchedWords ?? null}
-          onOpen={packId => navigation.navigate('PackDetail', { packId })}
+          onOpen={openPack}
         />
       ) : (
         <NoSearchResult

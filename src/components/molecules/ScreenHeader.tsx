@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: HEADER_PADDING,
+    paddingVertical: SPACING.xs,
   },
   titles: { paddingRight: SCREEN_MARGIN - HEADER_PADDING },
   inlineTitles: {

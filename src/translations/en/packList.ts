@@ -1,7 +1,7 @@
 export const packList = {
   title: 'Drawer',
   searchLabel: 'Search packs',
-  searchPlaceholder: 'A word, flavour, shape or month',
+  searchPlaceholder: 'Word, flavour, shape or month',
   clearSearch: 'Clear search',
   resultCount: '{{matchCount}} of {{packCountText}}',
   packSummary: '{{wrapperCountText}} · mostly {{flavour, lowercase}}',

@@ -19,7 +19,7 @@ export function PacksScene(): ReactElement {
       <SceneItem x={196} y={76} rotationDegrees={10}>
         <PackArtwork flavour='lemon' size={112} />
       </SceneItem>
-      <SceneItem x={96} y={14} rotationDegrees={-3}>
+      <SceneItem x={96} y={32} rotationDegrees={-3}>
         <PackArtwork flavour='cherry' size={148} />
       </SceneItem>
       <SceneItem x={30} y={156}>

@@ -16,7 +16,8 @@ import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';
 import { formatDayRange } from '@translations/dateFormats';
 
-const MAX_TAG_COUNT = 3;
+const SAMPLE_TAG_COUNT = 3;
+const MAX_MATCHING_TAG_COUNT = 8;
 
 interface PackRowProps {
   pack: Pack;
@@ -28,6 +29,7 @@ export function PackRow({ pack, matchedWords, onOpen }: PackRowProps): ReactElem
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const isShortScreen = useIsShortScreen();
+  const isCompact = isLargeText || isShortScreen;
   const { tags, hasMatchingTags, isDamaged } = usePackTags(pack.id, matchedWords);
   const { count, topFlavour } = pack.summary;
 
@@ -38,7 +40,9 @@ export function PackRow({ pack, matchedWords, onOpen }: PackRowProps): ReactElem
         flavour: t(`common.flavour.${topFlavour}`),
       })
     : t('packList.emptyPackSummary');
-  const tagsText = tags.slice(0, MAX_TAG_COUNT).join(', ');
+  const tagsText = tags
+    .slice(0, hasMatchingTags ? MAX_MATCHING_TAG_COUNT : SAMPLE_TAG_COUNT)
+    .join(', ');
   const detailText = isDamaged ? t('packList.damagedPack') : tagsText;
 
   return (
@@ -49,7 +53,7 @@ export function PackRow({ pack, matchedWords, onOpen }: PackRowProps): ReactElem
         onPress={() => onOpen(pack.id)}
       >
         <View style={styles.content}>
-          <PackArtwork flavour={topFlavour} size={isLargeText || isShortScreen ? 52 : 72} />
+          <PackArtwork flavour={topFlavour} size={isCompact ? 52 : 72} />
           <View style={layoutStyles.fill}>
             <AppText variant='titleMedium'>{rangeText}</AppText>
             <AppText variant='bodySmall' color='onSurfaceVariant'>
@@ -65,7 +69,7 @@ export function PackRow({ pack, matchedWords, onOpen }: PackRowProps): ReactElem
               </AppText>
             )}
           </View>
-          {!isLargeText && <AppIcon name='chevron-right' />}
+          {!isCompact && <AppIcon name='chevron-right' />}
         </View>
       </TouchableRipple>
     </SurfaceCard>
