@@ -19,6 +19,14 @@ import { useServices } from './useServices';
 const SECOND_MS = 1000;
 const MINUTE_MS = 60_000;
 
+function useInitialRemainingMs(pause: CravingPause): number {
+  const { clock } = useServices();
+  const [initialMs] = useState(() =>
+    getRemainingMilliseconds(pause, clock.getLocalDateTime().timestamp)
+  );
+  return initialMs;
+}
+
 /**
  * Returns `select(remainingMs)`, and renders only when that value changes. Each tick reads the
  * clock, so the value is correct after a suspension or a clock change.
@@ -27,10 +35,8 @@ function useCountdownValue<Value>(
   pause: CravingPause,
   select: (remainingMs: number) => Value
 ): Value {
-  const { clock } = useServices();
-  const [value, setValue] = useState(() =>
-    select(getRemainingMilliseconds(pause, clock.getLocalDateTime().timestamp))
-  );
+  const initialMs = useInitialRemainingMs(pause);
+  const [value, setValue] = useState(select(initialMs));
   useCountdownTick(pause, remainingMs => setValue(select(remainingMs)));
   return value;
 }
@@ -69,13 +75,9 @@ export function useIsPauseExpired(pause: CravingPause): boolean {
 
 /** The remaining fraction of `pause`, from 1 to 0. It is animated on the UI thread. */
 export function useRemainingFraction(pause: CravingPause): SharedValue<number> {
-  const { clock } = useServices();
   const isMotionReduced = useReducedMotion();
   const durationMs = pause.minutes * MINUTE_MS;
-  const [initialMs] = useState(() =>
-    getRemainingMilliseconds(pause, clock.getLocalDateTime().timestamp)
-  );
-  const fraction = useSharedValue(initialMs / durationMs);
+  const fraction = useSharedValue(useInitialRemainingMs(pause) / durationMs);
 
   useCountdownTick(pause, remainingMs => {
     fraction.set(remainingMs / durationMs);

@@ -34,7 +34,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <JournalDataRows />
         <ButtonListRow
           icon='replay'
-          title={t('settings.replayOnboarding')}
+          title={t('settings.replayOnboarding.title')}
+          description={t('settings.replayOnboarding.description')}
           onPress={() => navigation.navigate('OnboardingReplay')}
         />
         <DeleteCurrentWeekRow />

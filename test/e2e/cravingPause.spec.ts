@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 const MINUTE_MS = 60_000;
+const SINGLE_LINE_BUTTON_HEIGHT = 54;
 
 async function startPause(page: Page) {
   await page.getByRole('button', { name: 'Craving?' }).tap();
@@ -45,11 +46,11 @@ test('a reload after endsAt asks for the outcome', async ({ openApp, page }) => 
   await startPause(page);
   await debug.advanceClock(4 * MINUTE_MS);
   await reload();
-  await expect(page.getByRole('dialog', { name: 'How did your pause go?' })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'How did it go?' })).toBeVisible();
 });
 
 for (const width of [320, 360, 375]) {
-  test(`the pause button shares a line with the main button at ${width} dp`, async ({
+  test(`the pause button and the main button fit one line at ${width} dp`, async ({
     openApp,
     page,
   }) => {
@@ -58,5 +59,6 @@ for (const width of [320, 360, 375]) {
     const pauseBox = await page.getByRole('button', { name: 'Craving?' }).boundingBox();
     const mainBox = await page.getByRole('button', { name: 'Lay a wrapper' }).boundingBox();
     expect(pauseBox?.y).toBe(mainBox?.y);
+    expect(mainBox?.height).toBe(SINGLE_LINE_BUTTON_HEIGHT);
   });
 }

@@ -6,7 +6,7 @@ import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 const SAVE_FAILED = "Couldn't save; try again";
-const QUESTION = 'How did your pause go?';
+const QUESTION = 'How did it go?';
 
 async function startPause(options = {}) {
   const app = await renderApp({ journal: {}, ...options });
@@ -98,7 +98,7 @@ describe('the countdown', () => {
     const { passMinutesInBackground } = await startPause();
     await pressButton('Back');
     await passMinutesInBackground(3);
-    await pressButton("Time's up");
+    await pressButton('Ready, your pause is over');
     expect(screen.getByRole('button', { name: 'I held' })).toBeOnTheScreen();
   });
 

@@ -194,7 +194,7 @@ describe('charms', () => {
   test('a charm stays after its wrapper is deleted', async () => {
     await renderApp({ journal: { wrappers: [{ day: '2027-01-13' }] } });
     await pressButton('Light');
-    await pressButton('Clear the table');
+    await pressButton(/^Clear the table/);
     await pressButton('Clear');
     await pressButton('Back');
     await pressButton('Oracle');

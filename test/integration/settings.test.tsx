@@ -167,7 +167,7 @@ test('replaying the onboarding with the preselected clearing day changes no stor
   const journal = { settings: { clearingDay: 5 }, wrappers: [{ day: '2027-01-13' }] };
   const { services } = await openSettings({ journal });
   const expectedEntries = new Map(services.storage.entries);
-  await pressButton('Replay welcome');
+  await pressButton(/^Replay welcome/);
   await pressButton('Next');
   await pressButton('Next');
   expect(screen.getByRole('radio', { name: 'Friday' })).toBeChecked();
@@ -182,21 +182,21 @@ describe('deleting the current week', () => {
 
   test('asks first, with the count', async () => {
     const { services } = await openSettings({ journal });
-    await pressButton('Clear the table');
+    await pressButton(/^Clear the table/);
     expect(screen.getByText(/this week's 2 wrappers/)).toBeOnTheScreen();
     expect(getStoredWrapperDays(services)).toHaveLength(3);
   });
 
   test('includes read-only days and no earlier section', async () => {
     const { services } = await openSettings({ journal });
-    await pressButton('Clear the table');
+    await pressButton(/^Clear the table/);
     await pressButton('Clear');
     expect(getStoredWrapperDays(services)).toEqual(['2027-01-08']);
   });
 
   test('opens no dialog for an empty week', async () => {
     await openSettings();
-    await pressButton('Clear the table');
+    await pressButton(/^Clear the table/);
     expect(screen.getByText('There is nothing to clear this week')).toBeOnTheScreen();
     expect(screen.queryByText('Clear the table?')).not.toBeOnTheScreen();
   });

@@ -13,15 +13,20 @@ async function switchReminder(app: AppDriver) {
   await app.page.getByRole('switch', { name: /Weekly reminder/ }).click();
 }
 
+async function turnReminderOn(app: AppDriver) {
+  await switchReminder(app);
+  await app.page.getByRole('button', { name: /Reminder time/ }).waitFor();
+}
+
 function openDialog(rowName: RegExp) {
   return async (app: AppDriver) => {
-    await switchReminder(app);
+    await turnReminderOn(app);
     await app.page.getByRole('button', { name: rowName }).click();
   };
 }
 
 defineStates([
-  { name: 'settings', journal, isFullHeight: true, steps: switchReminder },
+  { name: 'settings', journal, isFullHeight: true, steps: turnReminderOn },
   { name: 'settings-clearing-day', journal, steps: openDialog(/The table clears on/) },
   { name: 'settings-reminder-weekday', journal, steps: openDialog(/Reminder day/) },
   { name: 'settings-reminder-time', journal, steps: openDialog(/Reminder time/) },

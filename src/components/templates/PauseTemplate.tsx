@@ -39,7 +39,7 @@ export function PauseTemplate({
 
   return (
     <ScreenTemplate header={<ScreenHeader title={t('pause.title')} />} footer={footer}>
-      <View style={[styles.content, !isShortScreen && styles.tallContent]}>
+      <View style={[styles.content, !isShortScreen && !isLargeText && styles.tallContent]}>
         {renderDial(dialSize)}
         <View style={styles.text}>
           <AppText
@@ -61,6 +61,6 @@ export function PauseTemplate({
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: SPACING.md },
-  tallContent: { gap: SPACING.xxxl, paddingTop: SPACING.xxxl },
+  tallContent: { gap: SPACING.xxxl, paddingTop: '14%' },
   text: { maxWidth: 340, gap: SPACING.xs },
 });

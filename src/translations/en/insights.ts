@@ -32,7 +32,7 @@ export const insights = {
   },
   forecast: {
     label: 'Forecast',
-    caption: 'is when cravings tend to visit',
+    caption: 'is craving time',
     period: 'Last 4 weeks',
     chartLabel: 'Pauses: {{morning}} in the morning, {{noon}} at noon, {{evening}} in the evening',
     emptyTitle: 'Clear skies',

@@ -5,14 +5,14 @@ export const settings = {
   theme: { label: 'Table icing', rose: 'Rose', sky: 'Sky', honey: 'Honey', lilac: 'Lilac' },
   clearingDay: {
     title: 'The table clears on',
-    message: 'Each week will end on {{weekday}}. Packs you have tied stay as they are.',
+    message: 'Weeks will end on {{weekday}}.',
   },
   reminder: {
     title: 'Weekly reminder',
     description: 'One quiet nudge a week',
     weekday: 'Reminder day',
     time: 'Reminder time',
-    previewMessage: 'The reminder will arrive every {{weekday}} at {{time}}.',
+    previewMessage: 'Every {{weekday}} at {{time}}',
     notificationText: 'Your table is waiting.',
     permissionHint: 'Notifications are off for Crinkle. Allow them to get a reminder.',
     openSystemSettings: 'Open system settings',
@@ -23,16 +23,17 @@ export const settings = {
     minute: { label: 'Minute', increment: 'Five minutes later', decrement: 'Five minutes earlier' },
     meridiem: { label: 'Before or after noon', am: 'am', pm: 'pm' },
   },
-  haptics: { title: 'Haptics', description: 'Soft taps under your finger' },
+  haptics: { title: 'Haptics', description: 'Soft little taps' },
   sounds: { title: 'Paper sounds', description: 'A crinkle and a rustle' },
   tiltLight: {
     title: 'Tilt light',
-    description: 'Wrappers gleam as you tilt',
+    description: 'A gleam as you tilt',
     reducedMotion: 'Resting while your phone reduces motion',
   },
-  replayOnboarding: 'Replay welcome',
+  replayOnboarding: { title: 'Replay welcome', description: 'See the three panels again' },
   clearWeek: {
     title: 'Clear the table',
+    description: "Deletes this week's wrappers",
     dialogTitle: 'Clear the table?',
     message_one:
       "This deletes this week's {{count}} wrapper for good. Your packs and earlier weeks stay.",

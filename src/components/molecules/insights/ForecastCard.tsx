@@ -14,8 +14,7 @@ import { CHART_HEIGHT, StatisticCard, type Statistic } from './StatisticCard';
 
 type Forecast = PauseInsights['forecast'];
 
-const BAR_WIDTH = 28;
-const MIN_BAR_HEIGHT = 5;
+const BAR_RADIUS = 7;
 const MAX_BAR_HEIGHT = CHART_HEIGHT - ICON_SIZE.sm - SPACING.xs;
 
 function describeForecast(t: TFunction, { peakPart }: Forecast): Statistic {
@@ -57,16 +56,24 @@ function ForecastChart({ forecast }: { forecast: Forecast | null }): ReactElemen
       style={styles.chart}
     >
       {DAY_PARTS.map(part => {
-        const height = Math.max((byPart[part] / peakCount) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
+        const height = (byPart[part] / peakCount) * MAX_BAR_HEIGHT;
         const isPeak = part === peakPart;
         return (
           <View key={part} style={styles.column}>
-            <Svg width={BAR_WIDTH} height={height}>
+            <Svg width='100%' height={MAX_BAR_HEIGHT}>
               <Rect
-                width={BAR_WIDTH}
+                width='100%'
+                height={MAX_BAR_HEIGHT}
+                rx={BAR_RADIUS}
+                fill={colors.surfaceVariant}
+              />
+              <Rect
+                y={MAX_BAR_HEIGHT - height}
+                width='100%'
                 height={height}
-                rx={Math.min(height / 2, 7)}
-                fill={isPeak ? colors.primary : colors.primaryContainer}
+                rx={BAR_RADIUS}
+                fill={colors.primary}
+                opacity={isPeak ? 1 : 0.35}
               />
             </Svg>
             <AppIcon
@@ -82,6 +89,6 @@ function ForecastChart({ forecast }: { forecast: Forecast | null }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  column: { alignItems: 'center', gap: SPACING.xs },
+  chart: { height: CHART_HEIGHT, flexDirection: 'row', gap: SPACING.sm },
+  column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
 });

@@ -5,7 +5,9 @@ import { AppText } from '@components/atoms/AppText';
 import { SectionLabel } from '@components/atoms/SectionLabel';
 import { SurfaceCard } from '@components/atoms/SurfaceCard';
 import { useIsLargeText } from '@hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@hooks/useIsNarrowScreen';
 import { layoutStyles } from '@styles/layout';
+import { SPACING } from '@styles/spacing';
 
 import { LoadingPlaceholder } from './LoadingPlaceholder';
 
@@ -26,6 +28,7 @@ interface StatisticCardProps {
 
 export function StatisticCard({ label, chart, statistic }: StatisticCardProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <SurfaceCard style={!isLargeText && layoutStyles.fill}>
@@ -33,7 +36,7 @@ export function StatisticCard({ label, chart, statistic }: StatisticCardProps): 
       {chart}
       {statistic ? (
         <View accessible style={styles.text}>
-          <AppText variant={statistic.footnote ? 'headlineSmall' : 'titleMedium'}>
+          <AppText variant={isNarrowScreen ? 'titleMedium' : 'headlineSmall'}>
             {statistic.value}
           </AppText>
           <AppText variant='bodySmall' color='onSurfaceVariant'>
@@ -54,5 +57,5 @@ export function StatisticCard({ label, chart, statistic }: StatisticCardProps): 
 
 const styles = StyleSheet.create({
   text: { flexGrow: 1 },
-  footnote: { marginTop: 'auto', paddingTop: 6 },
+  footnote: { marginTop: 'auto', paddingTop: SPACING.sm },
 });

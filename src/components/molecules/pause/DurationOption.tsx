@@ -6,6 +6,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '@components/atoms/AppText';
 import { ProgressRing } from '@components/atoms/ProgressRing';
 import { useAppTheme } from '@hooks/useAppTheme';
+import { useIsShortScreen } from '@hooks/useIsShortScreen';
 import { PAUSE_MINUTES, type PauseMinutes } from '@schemas/cravingPause';
 import { layoutStyles } from '@styles/layout';
 import { RADIUS, SPACING } from '@styles/spacing';
@@ -21,6 +22,7 @@ export function DurationOption({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <TouchableRipple
@@ -34,7 +36,7 @@ export function DurationOption({
       ]}
     >
       <View style={[layoutStyles.centered, styles.content]}>
-        <ProgressRing size={64} fraction={minutes / MAX_MINUTES}>
+        <ProgressRing size={isShortScreen ? 64 : 76} fraction={minutes / MAX_MINUTES}>
           <AppText variant='headlineMedium' maxFontSizeMultiplier={1.15}>
             {minutes}
           </AppText>

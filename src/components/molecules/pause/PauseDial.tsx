@@ -62,7 +62,7 @@ export function PauseDial({
         />
       </Svg>
       {overlay}
-      {children}
+      <View>{children}</View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import { RadioOption } from '@components/atoms/RadioOption';
@@ -9,6 +9,7 @@ import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@styles/spacing';
 import { BAR_MAX_FONT_SCALE } from '@styles/typography';
+import { formatTimeOfDay } from '@translations/dateFormats';
 
 import { NumberStepper } from './NumberStepper';
 
@@ -36,12 +37,17 @@ export function TimePicker({
   const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
   const selectedMeridiem = hour < NOON_HOUR ? 'am' : 'pm';
 
+  function changeTime(nextMinuteOfDay: number): void {
+    onChange(nextMinuteOfDay);
+    AccessibilityInfo.announceForAccessibility(formatTimeOfDay(nextMinuteOfDay, is24HourFormat));
+  }
+
   return (
     <View style={styles.picker}>
       <NumberStepper
         text={is24HourFormat ? formatTwoDigits(hour) : String(hour % NOON_HOUR || NOON_HOUR)}
         accessibilityLabels={t('settings.timePicker.hour', { returnObjects: true })}
-        onStep={direction => onChange(shiftHour(minuteOfDay, direction))}
+        onStep={direction => changeTime(shiftHour(minuteOfDay, direction))}
       />
       <AppText aria-hidden variant='displaySmall'>
         :
@@ -49,7 +55,7 @@ export function TimePicker({
       <NumberStepper
         text={formatTwoDigits(minuteOfDay % MINUTES_PER_HOUR)}
         accessibilityLabels={t('settings.timePicker.minute', { returnObjects: true })}
-        onStep={direction => onChange(shiftMinute(minuteOfDay, direction * MINUTE_STEP))}
+        onStep={direction => changeTime(shiftMinute(minuteOfDay, direction * MINUTE_STEP))}
       />
       {!is24HourFormat && (
         <View
@@ -65,7 +71,7 @@ export function TimePicker({
                 key={meridiem}
                 accessibilityLabel={name}
                 isSelected={isSelected}
-                onSelect={() => onChange(shiftHour(minuteOfDay, isSelected ? 0 : NOON_HOUR))}
+                onSelect={() => changeTime(shiftHour(minuteOfDay, isSelected ? 0 : NOON_HOUR))}
                 style={[
                   layoutStyles.centered,
                   styles.meridiem,

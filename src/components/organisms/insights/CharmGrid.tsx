@@ -11,13 +11,16 @@ import { useIsNarrowScreen } from '@hooks/useIsNarrowScreen';
 import { CHARM_IDS, type CharmId } from '@schemas/charm';
 import { SPACING } from '@styles/spacing';
 
+/** Large text and a narrow screen each remove one column. */
+const MAX_COLUMN_COUNT = 3;
+
 /** A new charm is marked for as long as the grid is mounted. */
 export function CharmGrid(): ReactElement {
   const { t } = useTranslation();
   const { charms, newCharmIds, dismissNewCharms } = useCharms();
   const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
-  const tileWidth = isLargeText || isNarrowScreen ? '50%' : '33.3%';
+  const columnCount = MAX_COLUMN_COUNT - Number(isLargeText) - Number(isNarrowScreen);
 
   useEffect(() => dismissNewCharms, [dismissNewCharms]);
 
@@ -54,7 +57,7 @@ export function CharmGrid(): ReactElement {
             key={charmId}
             charmId={charmId}
             status={getStatus(charmId)}
-            width={tileWidth}
+            width={`${Math.floor(100 / columnCount)}%`}
           />
         ))}
       </View>
@@ -70,5 +73,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xl, paddingTop: SPACING.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: SPACING.xl,
+    paddingTop: SPACING.sm,
+  },
 });

@@ -40,7 +40,10 @@ function CountdownButton({ pause }: { pause: CravingPause }): ReactElement {
       icon='timer-sand'
     />
   ) : (
-    <PauseScreenButton label={t('pause.entry.finished')} />
+    <PauseScreenButton
+      label={t('pause.entry.finished')}
+      accessibilityLabel={t('pause.entry.finishedLabel')}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppButton } from '@components/atoms/AppButton';
 import { HourglassArtwork } from '@components/atoms/artwork/HourglassArtwork';
 import { AppDialog } from '@components/dialogs/AppDialog';
+import { PauseDial } from '@components/molecules/pause/PauseDial';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFeedback } from '@hooks/useFeedback';
 import { useToast } from '@hooks/useToast';
@@ -70,7 +71,9 @@ export function UnconfirmedPauseDialog(): ReactElement {
       }
     >
       <View style={layoutStyles.centered}>
-        <HourglassArtwork size={88} />
+        <PauseDial size={148}>
+          <HourglassArtwork size={64} />
+        </PauseDial>
       </View>
     </AppDialog>
   );

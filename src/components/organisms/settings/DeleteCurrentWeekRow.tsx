@@ -32,7 +32,12 @@ export function DeleteCurrentWeekRow(): ReactElement {
 
   return (
     <>
-      <ButtonListRow icon='broom' title={t('settings.clearWeek.title')} onPress={openDialog} />
+      <ButtonListRow
+        icon='broom'
+        title={t('settings.clearWeek.title')}
+        description={t('settings.clearWeek.description')}
+        onPress={openDialog}
+      />
       <ConfirmationDialog
         isVisible={dialog.isVisible}
         title={t('settings.clearWeek.dialogTitle')}

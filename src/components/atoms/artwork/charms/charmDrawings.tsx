@@ -7,7 +7,7 @@ import type { ArtworkColors } from '@styles/artworkColors';
 
 import { DropDrawing } from '../DropDrawing';
 import { HourglassDrawing } from '../HourglassDrawing';
-import { PackDrawing } from '../PackDrawing';
+import { PackBoxDrawing, THREAD_PATHS } from '../PackDrawing';
 
 interface CharmDrawingProps {
   getColors: (flavour: Flavour) => ArtworkColors;
@@ -82,7 +82,13 @@ function FourPacksDrawing({ getColors }: CharmDrawingProps): ReactElement {
     <>
       {PACK_LAYOUT.map(({ flavour, x, y }) => (
         <G key={flavour} transform={`translate(${x} ${y}) scale(0.47)`}>
-          <PackDrawing {...getColors(flavour)} />
+          <PackBoxDrawing {...getColors(flavour)} />
+          <Path
+            d={Object.values(THREAD_PATHS).join('')}
+            fill='none'
+            stroke={getColors(flavour).stroke}
+            strokeWidth={4.5}
+          />
         </G>
       ))}
     </>
