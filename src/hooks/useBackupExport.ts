@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { countEntries, type SkippedHistory } from '@domain/backup/buildBackup';
 import type { EntryCounts } from '@schemas/backup';
+import type { Day } from '@schemas/calendar';
 import { writeVerifiedFile } from '@services/writeVerifiedFile';
 
 import { useAsyncAction } from './useAsyncAction';
@@ -10,7 +11,13 @@ import { useServices } from './useServices';
 
 export type ExportStep =
   | { name: 'confirming' | 'saving' | 'failed' }
-  | { name: 'saved'; baseName: string; counts: EntryCounts; skipped: SkippedHistory };
+  | {
+      name: 'saved';
+      savedDay: Day;
+      baseName: string;
+      counts: EntryCounts;
+      skipped: SkippedHistory;
+    };
 
 interface BackupExport {
   step: ExportStep;
@@ -40,7 +47,13 @@ export function useBackupExport(): BackupExport {
     const { backup, skipped } = result.value;
     const baseName = `crinkle-backup-${backup.savedDay}`;
     return (await writeVerifiedFile(directory, `${baseName}.json`, JSON.stringify(backup)))
-      ? { name: 'saved', baseName, counts: countEntries(backup), skipped }
+      ? {
+          name: 'saved',
+          savedDay: backup.savedDay,
+          baseName,
+          counts: countEntries(backup),
+          skipped,
+        }
       : { name: 'failed' };
   }
 

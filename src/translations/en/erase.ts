@@ -2,8 +2,9 @@ export const erase = {
   title: 'Erase everything',
   description: 'Removes the journal from this phone',
   confirmTitle: 'Erase everything?',
-  confirmMessage:
-    "Every wrapper, pack, pause, vow, charm and setting leaves this phone. It can't be undone, but backups you've saved stay where they are.",
+  confirmMessage: 'Your whole journal goes, for good.',
+  confirmDetails:
+    "That's every wrapper, pack, pause, vow, charm and setting. Backups you've saved stay where they are.",
   saveBackupFirst: 'Save a backup first',
   confirm: 'Erase',
   done: 'Everything is erased',

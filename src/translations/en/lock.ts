@@ -10,6 +10,6 @@ export const lock = {
   body: 'Everything is just as you left it.',
   unlock: 'Unlock',
   unlockPrompt: 'Unlock your journal',
-  unlockFailed: "Your phone couldn't tell it was you. Try again, or use your passcode.",
+  unlockFailed: "Couldn't unlock; try again",
   passcodeRemoved: 'The lock is off, because this phone no longer has a passcode',
 } as const;

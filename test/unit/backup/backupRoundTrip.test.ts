@@ -46,6 +46,8 @@ const OPERATIONS: Record<string, (harness: Harness, value: number) => Promise<un
   saveVow: ({ state }, value) => state.saveVow(`Vow ${value}`),
 };
 
+type Step = [operationName: string, value: number];
+
 const stepsArbitrary = fc.array(
   fc.tuple(
     fc.oneof(fc.constant('createWrapperLater'), fc.constantFrom(...Object.keys(OPERATIONS))),
@@ -54,7 +56,7 @@ const stepsArbitrary = fc.array(
   { maxLength: 40, size: 'max' }
 );
 
-async function runSteps(harness: Harness, steps: [string, number][]) {
+async function runSteps(harness: Harness, steps: Step[]) {
   for (const [name, value] of steps) await OPERATIONS[name]?.(harness, value);
   await harness.restart();
   return harness;
@@ -78,25 +80,30 @@ test('backup, erase and restore return the same journal', () =>
   ));
 
 describe('restoring into a journal that has diverged from the backup', () => {
-  /** Both journals share the first steps, and then take different ones from the same date. */
-  function checkMerge(check: (merge: Awaited<ReturnType<typeof mergeJournals>>) => unknown) {
-    const property = fc.asyncProperty(stepsArbitrary, stepsArbitrary, stepsArbitrary, (...steps) =>
-      mergeJournals(...steps).then(async merge => void (await check(merge)))
-    );
-    return fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 30 });
-  }
-
-  async function mergeJournals(...[shared, saved, existing]: [string, number][][]) {
-    const harness = await runSteps(await launchJournal(), shared ?? []);
+  /** Both journals take `sharedSteps`, and then different steps from the same time. */
+  async function mergeJournals(sharedSteps: Step[], savedSteps: Step[], existingSteps: Step[]) {
+    const harness = await runSteps(await launchJournal(), sharedSteps);
     const sharedEntries = new Map(harness.storage.entries);
     const sharedTime = new Date(harness.clock.getLocalDateTime().timestamp).toISOString();
-    const backup = await exportThroughFile(await runSteps(harness, saved ?? []));
+    const backup = await exportThroughFile(await runSteps(harness, savedSteps));
     harness.storage.entries.clear();
     sharedEntries.forEach((value, key) => harness.storage.entries.set(key, value));
     await harness.restart(sharedTime.slice(0, 16));
-    const previous = await readStoredJournal(await runSteps(harness, existing ?? []));
+    const previous = await readStoredJournal(await runSteps(harness, existingSteps));
     await importBackup(harness, backup);
     return { harness, backup, previous, merged: await readStoredJournal(harness) };
+  }
+
+  function checkMerge(checkResult: (merge: Awaited<ReturnType<typeof mergeJournals>>) => unknown) {
+    const property = fc.asyncProperty(
+      stepsArbitrary,
+      stepsArbitrary,
+      stepsArbitrary,
+      async (...steps) => {
+        await checkResult(await mergeJournals(...steps));
+      }
+    );
+    return fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 30 });
   }
 
   test('gives the union of both sets of wrappers', () =>

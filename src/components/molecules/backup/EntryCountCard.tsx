@@ -51,10 +51,10 @@ export function EntryCountCard({ title, counts }: EntryCountCardProps): ReactEle
               style={[layoutStyles.row, styles.row]}
             >
               {!isLargeText && <AppIcon name={COLLECTION_ICONS[collection]} size={ICON_SIZE.md} />}
-              <AppText variant='bodyMedium' style={styles.label}>
-                {label}
+              <AppText variant='bodyMedium'>{label}</AppText>
+              <AppText variant='titleSmall' style={styles.count}>
+                {t('backup.number', { count })}
               </AppText>
-              <AppText variant='titleSmall'>{t('backup.number', { count })}</AppText>
             </View>
           );
         })}
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   rows: { gap: SPACING.sm, padding: SPACING.md },
   row: { flexWrap: 'wrap', rowGap: 0 },
-  label: { flexGrow: 1 },
+  count: { marginLeft: 'auto' },
 });

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppIcon } from '@components/atoms/AppIcon';
 import { AppText } from '@components/atoms/AppText';
 import type { SkippedHistory } from '@domain/backup/buildBackup';
 import { layoutStyles } from '@styles/layout';
+import { ICON_SIZE } from '@styles/spacing';
 import { formatDayRange } from '@translations/dateFormats';
 
 interface SkippedHistoryNoticeProps {
@@ -33,9 +35,12 @@ export function SkippedHistoryNotice({
         {heading}
       </AppText>
       {partNames.map(partName => (
-        <AppText key={partName} variant='titleSmall'>
-          {partName}
-        </AppText>
+        <View key={partName} style={layoutStyles.row}>
+          <AppIcon name='minus-circle-outline' size={ICON_SIZE.md} color='primary' />
+          <AppText variant='titleSmall' style={layoutStyles.shrink}>
+            {partName}
+          </AppText>
+        </View>
       ))}
       {advice !== undefined && (
         <AppText variant='bodyMedium' color='onSurfaceVariant'>

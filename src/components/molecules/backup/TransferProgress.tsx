@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import { useAppTheme } from '@hooks/useAppTheme';
 import { RADIUS, SPACING } from '@styles/spacing';
 
 interface TransferProgressProps {
@@ -14,13 +15,15 @@ export function TransferProgress({
   accessibilityLabel,
   completedFraction,
 }: TransferProgressProps): ReactElement {
+  const { colors } = useAppTheme();
+
   return (
     <View style={styles.container}>
       <ProgressBar
         aria-label={accessibilityLabel}
         indeterminate={completedFraction === undefined}
         progress={completedFraction}
-        style={styles.bar}
+        style={[styles.bar, { backgroundColor: colors.primaryContainer }]}
       />
     </View>
   );

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppButton } from '@components/atoms/AppButton';
-import { AppIcon } from '@components/atoms/AppIcon';
 import { AppText } from '@components/atoms/AppText';
 import { AppDialog } from '@components/dialogs/AppDialog';
 import { EntryCountCard } from '@components/molecules/backup/EntryCountCard';
@@ -11,7 +9,7 @@ import { SkippedHistoryNotice } from '@components/molecules/backup/SkippedHistor
 import { TransferProgress } from '@components/molecules/backup/TransferProgress';
 import { hasSkippedHistory } from '@domain/backup/buildBackup';
 import type { ExportStep } from '@hooks/useBackupExport';
-import { layoutStyles } from '@styles/layout';
+import { formatDay } from '@translations/dateFormats';
 
 interface BackupExportDialogProps {
   isVisible: boolean;
@@ -56,7 +54,13 @@ export function BackupExportDialog({
             advice={t('backup.export.skippedAdvice')}
           />
         )}
-        <EntryCountCard title={step.baseName} counts={step.counts} />
+        <EntryCountCard
+          title={t('backup.savedOn', { day: formatDay(step.savedDay, 'shortDayMonthYear') })}
+          counts={step.counts}
+        />
+        <AppText variant='bodyMedium' color='onSurfaceVariant'>
+          {t('backup.export.savedLocation', { baseName: step.baseName })}
+        </AppText>
       </AppDialog>
     );
   }
@@ -75,12 +79,9 @@ export function BackupExportDialog({
         </>
       }
     >
-      <View style={layoutStyles.row}>
-        <AppIcon name='lock-open-variant-outline' color='primary' />
-        <AppText variant='titleSmall' style={layoutStyles.shrink}>
-          {t('backup.export.privacyNote')}
-        </AppText>
-      </View>
+      <AppText variant='bodyMedium' color='onSurfaceVariant'>
+        {t('backup.export.advice')}
+      </AppText>
     </AppDialog>
   );
 }

@@ -125,8 +125,8 @@ export function BackupImportDialog({
           children: (
             <>
               <EntryCountCard
-                title={t('backup.import.savedOn', {
-                  day: formatDay(step.savedDay, 'dayMonthYear'),
+                title={t('backup.savedOn', {
+                  day: formatDay(step.savedDay, 'shortDayMonthYear'),
                 })}
                 counts={step.counts}
               />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@components/atoms/AppButton';
+import { AppText } from '@components/atoms/AppText';
 import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
 import { ButtonListRow } from '@components/molecules/ListRow';
 import { useBackupExport } from '@hooks/useBackupExport';
@@ -38,6 +39,9 @@ export function EraseJournalRow(): ReactElement {
           label={t('erase.saveBackupFirst')}
           onPress={backupExport.openExport}
         />
+        <AppText variant='bodyMedium' color='onSurfaceVariant'>
+          {t('erase.confirmDetails')}
+        </AppText>
       </ConfirmationDialog>
       <BackupExportDialog
         isVisible={backupExport.isVisible}

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+
+import { COMPLETE_JOURNAL } from '@test/setup/backupSamples';
+
+import { pressButton, renderSettings } from './support/journalData';
+import { renderApp } from './support/renderApp';
+
+const JOURNAL = { ...COMPLETE_JOURNAL, settings: { reminderOn: true, lockOn: true } };
+
+async function openConfirmation() {
+  const app = await renderSettings({ journal: JOURNAL });
+  await pressButton(app, /^Erase everything/);
+  return app;
+}
+
+test('cancelling the confirmation keeps the journal', async () => {
+  const app = await openConfirmation();
+
+  await pressButton(app, 'Cancel');
+
+  expect(app.services.storage.entries.has('wrappers')).toBe(true);
+});
+
+test('the confirmation saves a backup and then asks again', async () => {
+  const app = await openConfirmation();
+
+  await pressButton(app, 'Save a backup first');
+  await pressButton(app, 'Choose a folder');
+  await pressButton(app, 'Done');
+
+  expect(app.services.documents.writtenFiles).toHaveLength(1);
+  expect(screen.getByText('Erase everything?')).toBeOnTheScreen();
+});
+
+test('erasing removes the keys, the reminder, temporary files and the snapshot', async () => {
+  const app = await openConfirmation();
+  const { documents, imageSharing, reminders, storage, weekCountPublisher } = app.services;
+  documents.temporaryFileCount = 1;
+  imageSharing.storedFileName = 'pack.png';
+
+  await pressButton(app, 'Erase');
+
+  expect([storage.entries.size, documents.temporaryFileCount]).toEqual([0, 0]);
+  expect(reminders.scheduledReminder).toBeNull();
+  expect(imageSharing.storedFileName).toBeNull();
+  expect(weekCountPublisher.snapshot).toBeNull();
+});
+
+test('erasing returns to onboarding', async () => {
+  await pressButton(await openConfirmation(), 'Erase');
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
+});
+
+test('erasing ends the app-switcher protection', async () => {
+  const app = await openConfirmation();
+
+  await pressButton(app, 'Erase');
+
+  expect(app.services.screenPrivacy.isAppSwitcherHidden).toBe(false);
+});
+
+test('a failed erase keeps the dialog and the reminder', async () => {
+  const app = await openConfirmation();
+  app.services.storage.setRejectWrites(true);
+
+  await pressButton(app, 'Erase');
+
+  expect(screen.getByText("Couldn't save; try again")).toBeOnTheScreen();
+  expect(app.services.reminders.scheduledReminder).not.toBeNull();
+});
+
+test('a failed cleanup is reported after the journal is erased', async () => {
+  const app = await openConfirmation();
+  app.services.weekCountPublisher.deleteSnapshot = () =>
+    Promise.reject(new Error('Simulated failure'));
+
+  await pressButton(app, 'Erase');
+
+  expect(screen.getByText(/a few traces may be left/)).toBeOnTheScreen();
+});
+
+test('starting over from the recovery screen also removes temporary files', async () => {
+  const app = await renderApp({ journal: JOURNAL, storageEntries: { wrappers: '{' } });
+  app.services.documents.temporaryFileCount = 1;
+
+  await pressButton(app, 'Start over');
+  await pressButton(app, 'Erase it');
+
+  expect(app.services.documents.temporaryFileCount).toBe(0);
+});
