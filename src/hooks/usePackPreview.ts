@@ -24,7 +24,7 @@ export function usePackPreview(range: DayRange): PackPreview {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const playFeedback = useFeedback();
-  const { showToast, showFailure } = useToast();
+  const { showToast, showFailure, hideToast } = useToast();
   const summary = useJournalStore(state => selectPackPreview(state, range));
   const createPack = useJournalStore(state => state.createPack);
   const [isCreated, setIsCreated] = useState(false);
@@ -33,6 +33,7 @@ export function usePackPreview(range: DayRange): PackPreview {
   });
 
   const { runAction: confirmPack } = useAsyncAction(async () => {
+    hideToast();
     const result = await createPack(range);
     if (!result.ok) {
       showFailure(result.reason);

@@ -19,15 +19,16 @@ interface PackSharing {
 export function usePackSharing(weekStart: Day): PackSharing {
   const { t } = useTranslation();
   const { imageSharing } = useServices();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const viewRef = useRef<ViewInstance>(null);
   const fileName = t('packDetail.imageFileName', { day: weekStart });
 
-  const { runAction: shareImage } = useAsyncAction(() =>
-    imageSharing
+  const { runAction: shareImage } = useAsyncAction(() => {
+    hideToast();
+    return imageSharing
       .shareViewAsImage({ viewRef, fileName, ...PACK_IMAGE_SIZE })
-      .catch(() => showToast({ message: t('packDetail.shareFailed') }))
-  );
+      .catch(() => showToast({ message: t('packDetail.shareFailed') }));
+  });
 
   return { viewRef, shareImage };
 }

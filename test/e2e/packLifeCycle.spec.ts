@@ -1,4 +1,4 @@
-import { PNG } from 'pngjs';
+import { PNG, type PNGWithMetadata } from 'pngjs';
 
 import { FIVE_WRAPPERS, TEN_WRAPPERS } from '@test/fixtures/weekWrappers';
 
@@ -21,7 +21,7 @@ async function sharePicture({ page, debug }: AppDriver) {
 }
 
 /** Returns the distinct colours as 32-bit RGBA values. */
-function listColors({ data }: PNG) {
+function listColors({ data }: PNGWithMetadata) {
   const colors = new Set<number>();
   for (let offset = 0; offset < data.length; offset += 4) {
     colors.add(data.readUInt32BE(offset));
@@ -103,11 +103,12 @@ test('the tag switch changes the PNG', async ({ openApp, page }) => {
   expect((await sharePicture(app)).data.equals(image.data)).toBe(false);
 });
 
-test('the PNG is the same on a small screen with large text', async ({ openApp, page }) => {
+test('the PNG is the same on a small, dark screen with large text', async ({ openApp, page }) => {
   const app = await openApp(PACKED_WEEK);
   await openPackDetail(app);
   const image = await sharePicture(app);
 
+  await page.emulateMedia({ colorScheme: 'dark' });
   await page.setViewportSize({ width: 320, height: 568 });
   await openPackDetail(await openApp({ ...PACKED_WEEK, fontScale: 2 }));
 

@@ -126,6 +126,17 @@ test('a retry after a failed save creates the pack', async () => {
   expect(getStoredPacks(app)).toMatchObject([{ summary: { count: 5 } }]);
 });
 
+test('a successful retry hides the earlier failure', async () => {
+  const app = await openPreview();
+  app.services.storage.setRejectWrites(true);
+  await pressButton(app, 'Tie');
+  app.services.storage.setRejectWrites(false);
+
+  await pressButton(app, 'Tie');
+
+  expect(screen.queryByText("Couldn't save; try again")).toBeNull();
+});
+
 test('a double press creates one pack and plays the feedback once', async () => {
   const app = await openPreview();
   const resumeWrites = suspendWrites(app);

@@ -42,7 +42,7 @@ test.each([
 test('each part of the day has a bar with its count', async () => {
   await openSummary({ journal: { wrappers: TEN_WRAPPERS }, now });
 
-  expect(screen.getByRole('heading', { name: 'Mostly at noon' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Sweetest at noon' })).toBeOnTheScreen();
   expect(getChart('Morning: 2 wrappers')).toBeOnTheScreen();
   expect(getChart('Noon: 5 wrappers')).toBeOnTheScreen();
   expect(getChart('Evening: 3 wrappers')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ test('a damaged pack in the current week is reported instead of an empty week', 
   });
 
   expect(screen.getByRole('alert')).toHaveTextContent(/A pack from this week couldn't be read/);
-  expect(screen.queryByText('A clean plate so far')).toBeNull();
+  expect(screen.queryByText('An empty platter')).toBeNull();
 });
 
 test('an empty week leads to the wrapper form', async () => {

@@ -20,7 +20,7 @@ export const packDetail = {
   detailsTitle: 'On the platter',
   damaged: {
     title: "This pack won't unfold",
-    body: "Its wrappers couldn't be read. Nothing has been changed, and the rest of your journal is safe.",
+    body: "Its wrappers couldn't be read. Nothing has been changed.",
     retryFailed: "It still couldn't be read",
   },
   restore: {

@@ -1,6 +1,6 @@
 export const weekSummary = {
   title: 'Platter',
-  emptyTitle: 'A clean plate so far',
+  emptyTitle: 'An empty platter',
   emptyBody: 'Each wrapper you lay this week takes its place here.',
   createAction: 'Lay a wrapper',
   damagedPackNotice: "A pack from this week couldn't be read, so its wrappers are missing here.",
@@ -16,9 +16,9 @@ export const weekSummary = {
   list: '{{leadingItems}} and {{lastItem}}',
   dayCountsTitle: 'Each day',
   peakPart: {
-    morning: 'Mostly in the morning',
-    noon: 'Mostly at noon',
-    evening: 'Mostly in the evening',
+    morning: 'Sweetest in the morning',
+    noon: 'Sweetest at noon',
+    evening: 'Sweetest in the evening',
   },
   noPeakPart: 'Through the day',
   topShape: 'Top shape',

@@ -37,7 +37,7 @@ export function AnimatedPack({
       opacity: Math.min(2 * showProgress, 1),
       transform: [
         { translateY: interpolate(dropProgress, [0, 0.12, 1], [0, -10, dropDistance]) * scale },
-        { rotate: `${-7 * Math.sin(Math.PI * dropProgress)}deg` },
+        { rotate: `${interpolate(dropProgress, [0, 0.5, 1], [0, -8, 0])}deg` },
         { scale: interpolate(showProgress, [0, 0.8, 1], [0.5, 1.06, 1]) },
         { scale: interpolate(dropProgress, [0, 1], [1, STORED_PACK_SCALE]) },
       ],

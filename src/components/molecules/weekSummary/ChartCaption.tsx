@@ -18,5 +18,12 @@ export function ChartCaption({ title, body }: { title: string; body: string }): 
 }
 
 const styles = StyleSheet.create({
-  caption: { alignSelf: 'center', maxWidth: 320, gap: SPACING.xs, paddingVertical: SPACING.xs },
+  caption: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    maxWidth: 320,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
 });

@@ -49,6 +49,8 @@ export function getSquareFrame(center: Point, size: number, scale: number): Squa
 /** Spreads each day's wrappers over its sector. Denser ones shrink and alternate between two rings. */
 export function getWrapperPlacements(days: readonly DaySummary[]): WrapperPlacement[] {
   const maxCountPerDay = Math.floor(MAX_DRAWN_WRAPPER_COUNT / days.length);
+  // A single day has no neighbouring sector to keep clear of.
+  const sectorFill = days.length > 1 ? 0.85 : 1;
 
   return days.flatMap((day, dayIndex) => {
     const wrappers = day.wrappers.slice(0, maxCountPerDay);
@@ -57,7 +59,7 @@ export function getWrapperPlacements(days: readonly DaySummary[]): WrapperPlacem
     const ringOffset = 0.75 * (MAX_WRAPPER_SIZE - size);
 
     return wrappers.map((wrapper, index) => {
-      const sectorOffset = 0.85 * ((index + 0.5) / wrappers.length - 0.5);
+      const sectorOffset = sectorFill * ((index + 0.5) / wrappers.length - 0.5);
       const radius = WRAPPER_RING_RADIUS + (index % 2 === 0 ? ringOffset : -ringOffset);
       return { wrapper, size, ...getPolarPoint((dayIndex + sectorOffset) / days.length, radius) };
     });

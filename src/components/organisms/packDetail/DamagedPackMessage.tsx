@@ -11,10 +11,11 @@ import type { Pack } from '@schemas/pack';
 
 export function DamagedPackMessage({ pack }: { pack: Pack }): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const { reloadWrappers } = usePackActions(pack.id);
 
   const { runAction: retryLoading } = useAsyncAction(async () => {
+    hideToast();
     if (!(await reloadWrappers())) {
       showToast({ message: t('packDetail.damaged.retryFailed') });
     }
