@@ -9,12 +9,15 @@ interface Environment {
 
 /** Reads the query parameters `debugPanel=hidden` and `fontScale=<number>`. */
 async function loadBrowserEnvironment(): Promise<Environment> {
-  const [{ createBrowserServices }, { simulateFontScale }] = await Promise.all([
-    import('./createBrowserServices'),
-    import('./simulateFontScale'),
-    // view-shot imports this at the first capture, when the browser may be offline.
-    import('html2canvas-pro'),
-  ]);
+  const [{ createBrowserServices }, { simulateFontScale }, { simulateNativeGestures }] =
+    await Promise.all([
+      import('./createBrowserServices'),
+      import('./simulateFontScale'),
+      import('./simulateNativeGestures'),
+      // view-shot imports this at the first capture, when the browser may be offline.
+      import('html2canvas-pro'),
+    ]);
+  simulateNativeGestures();
   const parameters = new URLSearchParams(location.search);
   if (parameters.has('fontScale')) {
     simulateFontScale(Number(parameters.get('fontScale')));

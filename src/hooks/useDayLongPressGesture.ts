@@ -1,11 +1,9 @@
 import { useLongPressGesture, type LongPressGesture } from 'react-native-gesture-handler';
 
 import type { TableDay } from '@domain/weekSections';
-import { DRAG_ACTIVATION_DISTANCE } from '@styles/motion';
+import { DRAG_ACTIVATION_DISTANCE, LONG_PRESS_DURATION_MS } from '@styles/motion';
 
 import { useCurrentWeekInteractions } from './useCurrentWeekInteractions';
-
-const LONG_PRESS_DURATION_MS = 500;
 
 /** A stationary hold on a day's group, or on one of its wrappers, expands the day. */
 export function useDayLongPressGesture({ day, wrappers }: TableDay): LongPressGesture {

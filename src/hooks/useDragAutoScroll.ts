@@ -11,10 +11,11 @@ const SCROLL_DP_PER_MS = 0.45;
 
 /** Scrolls today's hidden rows into view while the dragged wrapper is at the viewport's edge. */
 export function useDragAutoScroll(
-  { origin, viewport, zones, startScrollOffset, isReleased }: ActiveDrag,
+  { geometry, isReleased }: ActiveDrag,
   translation: SharedValue<Point>,
   { scrollViewRef, scrollOffset }: CurrentWeekScroll
 ): void {
+  const { origin, viewport, zones, startScrollOffset } = geometry;
   const viewportBottom = viewport.y + viewport.height;
   const rowFrames = zones.filter(zone => zone.kind === 'part').map(zone => zone.frame);
   const hiddenAbove = Math.max(0, ...rowFrames.map(({ y }) => viewport.y + SPACING.sm - y));

@@ -3,14 +3,16 @@ import type { ViewInstance } from 'react-native';
 
 import type { Frame } from '@domain/dropTargets';
 
+/** The key of the view that all frames are relative to. */
+export const SCREEN_KEY = 'screen';
 /** The key of the visible area of the scroll view. */
 export const VIEWPORT_KEY = 'viewport';
 
-/** Measures views by key: a wrapper id, a part of today, a day, or `VIEWPORT_KEY`. */
+/** Measures views by key: a wrapper id, a part of today, a day, or one of the keys above. */
 export interface ViewFrames {
   /** Call it from the view's `ref`. */
   registerView: (key: string, view: ViewInstance | null) => void;
-  /** Returns the frame relative to the window, or undefined if no view has the key. */
+  /** Returns undefined if no view has the key. */
   measureFrame: (key: string) => Frame | undefined;
 }
 
@@ -26,8 +28,12 @@ function createViewFrames(): ViewFrames {
     },
     measureFrame(key) {
       const rect = viewsByKey.get(key)?.getBoundingClientRect();
-      // A worklet can receive a plain object, but not a DOMRect.
-      return rect && { x: rect.x, y: rect.y, width: rect.width, height: rect.height };
+      const screenRect = viewsByKey.get(SCREEN_KEY)?.getBoundingClientRect();
+      if (!rect || !screenRect) {
+        return undefined;
+      }
+      const { x, y, width, height } = rect;
+      return { x: x - screenRect.x, y: y - screenRect.y, width, height };
     },
   };
 }

@@ -9,10 +9,11 @@ import {
 import {
   findDropZone,
   getCenter,
+  getDropPoint,
   getInsertionIndex,
-  getShiftDirections,
+  getItemShifts,
+  type DragGeometry,
   type DropZone,
-  type Frame,
   type Point,
 } from '@domain/dropTargets';
 import { listTableDays, type TableDay, type WeekSections } from '@domain/weekSections';
@@ -28,22 +29,18 @@ export interface DragSource {
   size: number;
 }
 
-/** Points and frames are relative to the window, as measured at the start of the drag. */
 export interface ActiveDrag extends DragSource {
   /** Differs between two drags of the same wrapper. */
   id: number;
-  origin: Point;
-  viewport: Frame;
-  startScrollOffset: number;
-  /** Empty unless the wrapper is dated today. */
-  zones: DropZone[];
+  /** It has no zones unless the wrapper is dated today. */
+  geometry: DragGeometry;
   /** The finger is up and the move, if any, is saved. */
   isReleased: boolean;
 }
 
 interface DropPreview {
   part: DayPart;
-  shiftDirections: Record<string, number>;
+  itemShifts: Record<string, number>;
 }
 
 export interface WrapperDrag {
@@ -67,30 +64,21 @@ function measureDropZones(
 ): DropZone[] {
   const partZones = DAY_PARTS.flatMap((part): DropZone[] => {
     const frame = measureFrame(part);
-    const items = tableDay.wrappers
-      .filter(item => item.part === part && item.id !== wrapper.id)
+    const partWrappers = tableDay.wrappers.filter(item => item.part === part);
+    const sourceIndex = partWrappers.findIndex(({ id }) => id === wrapper.id);
+    const items = partWrappers
+      .filter(({ id }) => id !== wrapper.id)
       .flatMap(({ id }) => {
         const itemFrame = measureFrame(id);
         return itemFrame ? [{ id, frame: itemFrame }] : [];
       });
-    return frame ? [{ kind: 'part', part, frame, items }] : [];
+    return frame ? [{ kind: 'part', part, frame, items, sourceIndex }] : [];
   });
   const dayZones = listTableDays(sections).flatMap(({ day, isFuture }): DropZone[] => {
     const frame = measureFrame(day);
     return frame ? [{ kind: isFuture ? 'futureDay' : 'readOnlyDay', frame }] : [];
   });
   return [...partZones, ...dayZones];
-}
-
-/** The dragged wrapper's centre, kept inside the viewport and corrected for scrolling. */
-function getDropPoint(drag: ActiveDrag, translation: Point, scrollOffset: number): Point {
-  'worklet';
-  const { origin, viewport, startScrollOffset } = drag;
-  const visibleY = Math.min(
-    Math.max(origin.y + translation.y, viewport.y),
-    viewport.y + viewport.height
-  );
-  return { x: origin.x + translation.x, y: visibleY + scrollOffset - startScrollOffset };
 }
 
 /** Holds the one drag of the screen. React renders at its start, its release and its end only. */
@@ -103,17 +91,19 @@ export function useWrapperDrag(
   const [activeDrag, setActiveDrag] = useState<ActiveDrag | null>(null);
   // A quick flick ends before React has rendered its start, so the handlers read this ref.
   const heldDragRef = useRef<ActiveDrag | null>(null);
+  const dragCountRef = useRef(0);
   const translation = useSharedValue<Point>({ x: 0, y: 0 });
   const heldWrapperId = useSharedValue<string | null>(null);
 
+  const heldGeometry = activeDrag?.isReleased ? undefined : activeDrag?.geometry;
   const dropPreview = useDerivedValue(() => {
-    if (!activeDrag || activeDrag.isReleased) {
+    if (!heldGeometry) {
       return null;
     }
-    const point = getDropPoint(activeDrag, translation.get(), scrollOffset.get());
-    const zone = findDropZone(activeDrag.zones, point);
+    const point = getDropPoint(heldGeometry, translation.get(), scrollOffset.get());
+    const zone = findDropZone(heldGeometry.zones, point);
     return zone?.kind === 'part'
-      ? { part: zone.part, shiftDirections: getShiftDirections(zone, point) }
+      ? { part: zone.part, itemShifts: getItemShifts(zone, point) }
       : null;
   });
 
@@ -123,21 +113,24 @@ export function useWrapperDrag(
     if (!frame || !viewport) {
       return;
     }
+    dragCountRef.current += 1;
     heldDragRef.current = {
       ...source,
-      id: (activeDrag?.id ?? 0) + 1,
-      origin: getCenter(frame),
-      viewport,
-      startScrollOffset: scrollOffset.get(),
-      zones: source.tableDay.isToday ? measureDropZones(viewFrames, sections, source) : [],
+      id: dragCountRef.current,
+      geometry: {
+        origin: getCenter(frame),
+        viewport,
+        startScrollOffset: scrollOffset.get(),
+        zones: source.tableDay.isToday ? measureDropZones(viewFrames, sections, source) : [],
+      },
       isReleased: false,
     };
     setActiveDrag(heldDragRef.current);
   }
 
   async function dropWrapper(drag: ActiveDrag, endTranslation: Point): Promise<void> {
-    const point = getDropPoint(drag, endTranslation, scrollOffset.get());
-    const zone = findDropZone(drag.zones, point);
+    const point = getDropPoint(drag.geometry, endTranslation, scrollOffset.get());
+    const zone = findDropZone(drag.geometry.zones, point);
     if (!drag.tableDay.isToday) {
       rejectMove(drag.tableDay.isFuture ? 'futureDay' : 'readOnlyDay');
     } else if (zone?.kind === 'part') {

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppButton } from '@components/atoms/AppButton';
-import { ButtonRow } from '@components/atoms/ButtonRow';
 import { CurrentWeekHeader } from '@components/molecules/currentWeek/CurrentWeekHeader';
 import { NavigationToolbar } from '@components/molecules/currentWeek/NavigationToolbar';
 import { ParticleAnimation } from '@components/molecules/currentWeek/ParticleAnimation';
+import { CurrentWeekFooter } from '@components/organisms/currentWeek/CurrentWeekFooter';
 import { DayWrapperSheet } from '@components/organisms/currentWeek/DayWrapperSheet';
 import { DragOverlay } from '@components/organisms/currentWeek/DragOverlay';
 import { WeekSectionList } from '@components/organisms/currentWeek/WeekSectionList';
-import { CravingPauseButton } from '@components/organisms/pause/CravingPauseButton';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
 import { useCreatedWrapperReveal } from '@hooks/useCreatedWrapperReveal';
 import { CurrentWeekInteractionsContext } from '@hooks/useCurrentWeekInteractions';
@@ -19,7 +16,7 @@ import { useExpandedDay } from '@hooks/useExpandedDay';
 import { useShakeAnimation } from '@hooks/useShakeAnimation';
 import { useTiltHighlight } from '@hooks/useTiltHighlight';
 import { useToday } from '@hooks/useToday';
-import { useViewFrames } from '@hooks/useViewFrames';
+import { SCREEN_KEY, useViewFrames } from '@hooks/useViewFrames';
 import { useWeekSections } from '@hooks/useWeekSections';
 import { useWrapperDrag } from '@hooks/useWrapperDrag';
 import type { ScreenProps } from '@navigation/routes';
@@ -27,7 +24,6 @@ import type { DayRange } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
 
 export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWeek'>): ReactElement {
-  const { t } = useTranslation();
   const today = useToday();
   const sections = useWeekSections();
   const viewFrames = useViewFrames();
@@ -58,7 +54,11 @@ export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWee
         expandDay,
       }}
     >
-      <View style={layoutStyles.fill}>
+      <View
+        ref={view => viewFrames.registerView(SCREEN_KEY, view)}
+        collapsable={false}
+        style={layoutStyles.fill}
+      >
         <ScreenTemplate
           isScrollable={false}
           isCovered={isExpanded}
@@ -69,17 +69,7 @@ export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWee
               onPack={() => openPackPreview(sections.range)}
             />
           }
-          footer={
-            <ButtonRow>
-              <CravingPauseButton />
-              <AppButton
-                isExpanded
-                icon='plus'
-                label={t('wrapperForm.createTitle')}
-                onPress={() => navigation.navigate('WrapperForm')}
-              />
-            </ButtonRow>
-          }
+          footer={<CurrentWeekFooter />}
           bottomBar={<NavigationToolbar />}
         >
           <WeekSectionList

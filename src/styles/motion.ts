@@ -26,3 +26,4 @@ export const BOUNCY_SPRING = {
 
 /** A finger that moves this far drags. One that stays closer taps or holds. */
 export const DRAG_ACTIVATION_DISTANCE = 8;
+export const LONG_PRESS_DURATION_MS = 500;

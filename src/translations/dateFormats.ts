@@ -5,6 +5,7 @@ import type { Day, DayRange, Weekday } from '@schemas/calendar';
 const DAY_PATTERNS = {
   weekday: 'dddd',
   shortWeekday: 'ddd',
+  dayOfMonth: 'Do',
   dayMonth: 'D MMMM',
   shortDayMonth: 'D MMM',
   dayMonthYear: 'D MMMM YYYY',

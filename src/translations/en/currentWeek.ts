@@ -5,7 +5,7 @@ export const currentWeek = {
   emptyTitle: 'No wrappers yet this week.',
   emptyBody: 'After your next sweet, lay its wrapper here.',
   packedTitle: 'This week is tied and in your drawer.',
-  packedBody: 'A fresh table is laid tomorrow.',
+  packedBody: 'Anything you lay today joins the pack.',
   futureDayMessage: "That day hasn't come yet",
   toolbar: {
     WeekSummary: 'Platter',
@@ -26,7 +26,7 @@ export const currentWeek = {
   },
   list: {
     details: '{{wrapperName}} · {{time}}',
-    editableHint: 'Swipe a wrapper left to delete it',
+    editableHint: 'Swipe left to delete',
     readOnlyHint: 'This day is sealed',
     dismiss: 'Gather the pile',
     editLabel: 'Edit {{tag}}',

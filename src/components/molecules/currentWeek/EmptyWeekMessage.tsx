@@ -48,6 +48,6 @@ export function EmptyWeekMessage({ isPacked }: { isPacked: boolean }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  message: { gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.xxl },
+  message: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.xxl },
   backdrop: { borderRadius: RADIUS.full, marginBottom: SPACING.sm },
 });

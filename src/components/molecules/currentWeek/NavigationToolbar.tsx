@@ -2,13 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { AppIcon } from '@components/atoms/AppIcon';
-import { AppText } from '@components/atoms/AppText';
-import { layoutStyles } from '@styles/layout';
-import { RADIUS, SPACING } from '@styles/spacing';
-import { BAR_MAX_FONT_SCALE } from '@styles/typography';
+import { SPACING } from '@styles/spacing';
+
+import { ToolbarButton } from './ToolbarButton';
 
 const DESTINATIONS = [
   { routeName: 'WeekSummary', icon: 'chart-donut' },
@@ -24,25 +21,12 @@ export function NavigationToolbar(): ReactElement {
   return (
     <View role='toolbar' style={styles.toolbar}>
       {DESTINATIONS.map(({ routeName, icon }) => (
-        <TouchableRipple
+        <ToolbarButton
           key={routeName}
-          borderless
-          role='button'
-          aria-label={t(`currentWeek.toolbar.${routeName}`)}
+          icon={icon}
+          label={t(`currentWeek.toolbar.${routeName}`)}
           onPress={() => navigation.navigate(routeName)}
-          style={styles.button}
-        >
-          <View style={[layoutStyles.centered, styles.content]}>
-            <AppIcon name={icon} />
-            <AppText
-              variant='labelSmall'
-              color='onSurfaceVariant'
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
-              {t(`currentWeek.toolbar.${routeName}`)}
-            </AppText>
-          </View>
-        </TouchableRipple>
+        />
       ))}
     </View>
   );
@@ -50,6 +34,4 @@ export function NavigationToolbar(): ReactElement {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
-  button: { flex: 1, borderRadius: RADIUS.md },
-  content: { minHeight: 52, gap: 2 },
 });

@@ -16,7 +16,7 @@ import { MIN_TOUCH_TARGET, SPACING } from '@styles/spacing';
 /** The finger's downward distance that activates the handle on release. */
 const ACTIVATION_DISTANCE = 96;
 /** The handle approaches this distance however far the finger moves. */
-const MAX_STRETCH = 150;
+const MAX_STRETCH = 180;
 /** Reaches the top of the screen at full stretch. */
 const THREAD_LENGTH = 320;
 const KNOB_SIZE = 40;

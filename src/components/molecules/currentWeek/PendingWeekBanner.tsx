@@ -11,6 +11,7 @@ import { getFavourites } from '@domain/weekSummary';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
 import { RADIUS, SPACING } from '@styles/spacing';
+import { BAR_MAX_FONT_SCALE } from '@styles/typography';
 import { formatDayRange } from '@translations/dateFormats';
 
 interface PendingWeekBannerProps {
@@ -38,10 +39,14 @@ export function PendingWeekBanner({ section, onPress }: PendingWeekBannerProps):
       <View style={[layoutStyles.row, styles.content]}>
         <PackArtwork flavour={topFlavour} size={44} />
         <View style={layoutStyles.fill}>
-          <AppText variant='labelLarge' color='primary'>
+          <AppText maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} variant='labelLarge' color='primary'>
             {t('currentWeek.pack.pendingAction')}
           </AppText>
-          <AppText variant='bodySmall' color='onSurfaceVariant'>
+          <AppText
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            variant='bodySmall'
+            color='onSurfaceVariant'
+          >
             {caption}
           </AppText>
         </View>

@@ -69,8 +69,8 @@ export function SwipeToDelete({
   const actionStyle = useAnimatedStyle(() => ({ width: -offset.get() }));
 
   return (
-    <GestureDetector gesture={panGesture} touchAction='pan-y'>
-      <View collapsable={false}>
+    <GestureDetector gesture={panGesture}>
+      <View testID='swipe-area' collapsable={false}>
         {isEnabled && (
           <Animated.View
             aria-hidden

@@ -11,6 +11,7 @@ import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAutoPackNotice } from '@hooks/useAutoPackNotice';
 import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';
+import { BAR_MAX_FONT_SCALE } from '@styles/typography';
 import { formatDayRange } from '@translations/dateFormats';
 
 export function AutoPackNotice(): ReactElement | null {
@@ -19,7 +20,7 @@ export function AutoPackNotice(): ReactElement | null {
   const message = packs[0]
     ? t('currentWeek.pack.autoPacked', {
         count: packs.length,
-        range: formatDayRange(getPackRange(packs[0]), 'dayMonth'),
+        range: formatDayRange(getPackRange(packs[0]), 'shortDayMonth'),
       })
     : null;
   useAnnouncement(message);
@@ -31,7 +32,12 @@ export function AutoPackNotice(): ReactElement | null {
   return (
     <SurfaceCard isFullBleed style={[layoutStyles.row, styles.notice]}>
       <AppIcon name='archive-check-outline' color='primary' />
-      <AppText variant='bodySmall' color='onSurfaceVariant' style={styles.message}>
+      <AppText
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        variant='bodySmall'
+        color='onSurfaceVariant'
+        style={styles.message}
+      >
         {message}
       </AppText>
       <AppIconButton

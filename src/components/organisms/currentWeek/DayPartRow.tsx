@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { AppIcon } from '@components/atoms/AppIcon';
 import { DayPartLabel } from '@components/molecules/currentWeek/DayPartLabel';
 import type { TableDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
@@ -18,6 +19,7 @@ import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import type { DragSource } from '@hooks/useWrapperDrag';
 import type { DayPart } from '@schemas/calendar';
+import { layoutStyles } from '@styles/layout';
 import { FIRM_SPRING, SHORT_TIMING } from '@styles/motion';
 import { MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
@@ -27,8 +29,6 @@ const LABEL_WIDTH = 72;
 const ROW_PADDING = SPACING.md;
 const WRAPPERS_PER_LINE = 4;
 const MAX_WRAPPER_SIZE = 68;
-/** The distance that a neighbour moves to make room for the dragged wrapper. */
-const SHIFT_DISTANCE = 16;
 const REFLOW_TRANSITION = LinearTransition.duration(180);
 
 function getWrapperSize(windowWidth: number): number {
@@ -60,7 +60,7 @@ export function DayPartRow({ tableDay, part }: DayPartRowProps): ReactElement {
       ref={view => viewFrames.registerView(part, view)}
       testID={`day-part-${part}`}
       collapsable={false}
-      style={[styles.row, !isLargeText && styles.inlineRow]}
+      style={styles.row}
     >
       <Animated.View
         testID={`drop-tint-${part}`}
@@ -70,18 +70,30 @@ export function DayPartRow({ tableDay, part }: DayPartRowProps): ReactElement {
           tintStyle,
         ]}
       />
-      <View style={!isLargeText && [styles.labelColumn, { height: size }]}>
-        <DayPartLabel
-          part={part}
-          wrapperCount={wrappers.length}
-          isCurrent={part === currentPart}
-          isInline={isLargeText}
-        />
-      </View>
-      <View style={[styles.wrappers, isLargeText ? styles.belowLabel : styles.besideLabel]}>
-        {wrappers.map(wrapper => (
-          <DayPartItem key={wrapper.id} wrapper={wrapper} tableDay={tableDay} size={size} />
-        ))}
+      <View style={!isLargeText && styles.inlineContent}>
+        <View style={!isLargeText && [styles.labelColumn, { height: size }]}>
+          <DayPartLabel
+            part={part}
+            wrapperCount={wrappers.length}
+            isCurrent={part === currentPart}
+            isInline={isLargeText}
+          />
+        </View>
+        <View style={[styles.wrappers, isLargeText ? styles.belowLabel : styles.besideLabel]}>
+          {wrappers.length === 0 && (
+            <View
+              style={[
+                layoutStyles.centered,
+                { width: size, height: isLargeText ? SPACING.xxl : size },
+              ]}
+            >
+              <AppIcon name='dots-horizontal' color='outlineVariant' />
+            </View>
+          )}
+          {wrappers.map(wrapper => (
+            <DayPartItem key={wrapper.id} wrapper={wrapper} tableDay={tableDay} size={size} />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -95,17 +107,16 @@ function DayPartItem(source: DragSource): ReactElement {
   // The overlay carries the dragged wrapper to its new index.
   const hasTransition = !isMotionReduced && activeDrag?.wrapper.id !== wrapperId;
 
-  const direction = useDerivedValue(() => dropPreview.get()?.shiftDirections[wrapperId] ?? 0);
-  const shiftStyle = useAnimatedStyle(() => {
-    const shift = direction.get() * SHIFT_DISTANCE;
-    return {
-      transform: [{ translateX: isMotionReduced ? shift : withSpring(shift, FIRM_SPRING) }],
-    };
-  });
+  const shift = useDerivedValue(() => dropPreview.get()?.itemShifts[wrapperId] ?? 0);
+  const shiftStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: isMotionReduced ? shift.get() : withSpring(shift.get(), FIRM_SPRING) },
+    ],
+  }));
 
   return (
     <Animated.View layout={hasTransition ? REFLOW_TRANSITION : undefined} style={styles.item}>
-      <Animated.View style={shiftStyle}>
+      <Animated.View testID={`wrapper-shift-${wrapperId}`} style={shiftStyle}>
         <DraggableWrapper
           {...source}
           isFlipped={isFlipped}
@@ -117,8 +128,13 @@ function DayPartItem(source: DragSource): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.sm },
-  inlineRow: { flexDirection: 'row' },
+  row: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: SPACING.sm,
+  },
+  inlineContent: { flexDirection: 'row' },
   tint: {
     position: 'absolute',
     inset: SPACING.xs,

@@ -3,14 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '@components/atoms/AppButton';
 import { DAY_PART_ICONS } from '@components/atoms/AppIcon';
 import { AppIconButton } from '@components/atoms/AppIconButton';
 import { AppText } from '@components/atoms/AppText';
 import { getWrapperRotation } from '@components/atoms/artwork/getWrapperRotation';
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
 import { SwipeToDelete } from '@components/molecules/currentWeek/SwipeToDelete';
+import { ToolbarButton } from '@components/molecules/currentWeek/ToolbarButton';
 import type { TableDay } from '@domain/weekSections';
+import { useAppTheme } from '@hooks/useAppTheme';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useServices } from '@hooks/useServices';
 import { useWrapperActions } from '@hooks/useWrapperActions';
@@ -18,8 +19,10 @@ import { useWrapperName } from '@hooks/useWrapperName';
 import { DAY_PARTS } from '@schemas/calendar';
 import type { Wrapper } from '@schemas/wrapper';
 import { layoutStyles } from '@styles/layout';
-import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
+import { RADIUS, SPACING } from '@styles/spacing';
 import { formatTimeOfDay } from '@translations/dateFormats';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface DayWrapperRowProps {
   wrapper: Wrapper;
@@ -28,6 +31,7 @@ interface DayWrapperRowProps {
 
 export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const { clock } = useServices();
   const { moveWrapper, deleteWrapper } = useWrapperActions();
@@ -36,7 +40,7 @@ export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactE
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const { id, tag } = wrapper;
   const { minuteOfDay } = clock.getLocalDateTime(Date.parse(wrapper.laidAt));
-  const time = formatTimeOfDay(minuteOfDay, clock.uses24HourFormat());
+  const time = formatTimeOfDay(minuteOfDay, clock.uses24HourFormat()).replace(' ', NO_BREAK_SPACE);
 
   return (
     <SwipeToDelete
@@ -91,22 +95,18 @@ export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactE
         </View>
       </View>
       {tableDay.isToday && areOptionsVisible && (
-        <View style={styles.options}>
+        <View style={[styles.options, { backgroundColor: colors.surfaceVariant }]}>
           {DAY_PARTS.filter(part => part !== wrapper.part).map(part => (
-            <AppButton
+            <ToolbarButton
               key={part}
-              isCompact
-              isExpanded
-              mode='tonal'
+              color='primary'
               icon={DAY_PART_ICONS[part]}
               label={t('currentWeek.action.moveToPart', { part: t(`common.dayPart.${part}`) })}
               onPress={() => void moveWrapper(wrapper, { part })}
             />
           ))}
-          <AppButton
-            isCompact
-            isExpanded
-            mode='text'
+          <ToolbarButton
+            color='primary'
             icon='trash-can-outline'
             label={t('currentWeek.action.delete')}
             accessibilityLabel={t('currentWeek.list.deleteLabel', { tag })}
@@ -125,9 +125,9 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', justifyContent: 'flex-end' },
   options: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.card,
   },
 });

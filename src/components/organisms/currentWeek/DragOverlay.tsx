@@ -29,12 +29,13 @@ interface DragOverlayProps {
 
 /**
  * The dragged wrapper, drawn above the whole screen so that no card or scroll view clips it. Its
- * parent must fill the window. After the release it moves to wherever the wrapper now is.
+ * parent is the view with `SCREEN_KEY`. After the release it moves to wherever the wrapper now is.
  */
 export function DragOverlay({ activeDrag, scroll }: DragOverlayProps): ReactElement {
   const { drag, viewFrames } = useCurrentWeekInteractions();
   const { translation, clearDrag } = drag;
-  const { wrapper, tableDay, size, origin, isReleased } = activeDrag;
+  const { wrapper, tableDay, size, isReleased } = activeDrag;
+  const { origin } = activeDrag.geometry;
   const isMotionReduced = useReducedMotion();
   const liftProgress = useSharedValue(0);
   const settleProgress = useSharedValue(0);

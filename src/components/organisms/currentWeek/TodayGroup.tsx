@@ -9,10 +9,12 @@ import { AppText } from '@components/atoms/AppText';
 import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
 import { EmptyWeekMessage } from '@components/molecules/currentWeek/EmptyWeekMessage';
+import { HeaderParticles } from '@components/molecules/currentWeek/HeaderParticles';
 import type { TableDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
 import { useDayLongPressGesture } from '@hooks/useDayLongPressGesture';
+import { useIsLargeText } from '@hooks/useIsLargeText';
 import { DAY_PARTS } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
 import { ICON_SIZE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@styles/spacing';
@@ -31,11 +33,12 @@ export function TodayGroup({ tableDay, isWeekEmpty, isWeekPacked }: TodayGroupPr
   const { colors } = useAppTheme();
   const { expandDay } = useCurrentWeekInteractions();
   const longPressGesture = useDayLongPressGesture(tableDay);
+  const isLargeText = useIsLargeText();
   const count = tableDay.wrappers.length;
 
   return (
-    <GestureDetector gesture={longPressGesture} touchAction='pan-y'>
-      <View collapsable={false}>
+    <GestureDetector gesture={longPressGesture}>
+      <View testID='long-press-area' collapsable={false} style={styles.group}>
         <View
           style={[
             styles.background,
@@ -58,6 +61,7 @@ export function TodayGroup({ tableDay, isWeekEmpty, isWeekPacked }: TodayGroupPr
               <PackArtwork flavour={null} size={ICON_SIZE.lg} />
             </View>
           )}
+          {!isLargeText && <HeaderParticles />}
           {count > 0 && (
             <Pressable
               role='button'
@@ -105,6 +109,7 @@ function DashedDivider({ color }: { color: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  group: { flexGrow: 1 },
   // A separate layer, so that the header covers the border and nothing is clipped.
   background: {
     position: 'absolute',

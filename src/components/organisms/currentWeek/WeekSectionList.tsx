@@ -47,7 +47,7 @@ export function WeekSectionList({
       collapsable={false}
       style={layoutStyles.fill}
     >
-      <GestureDetector gesture={scrollGesture} touchAction='pan-y'>
+      <GestureDetector gesture={scrollGesture}>
         <Animated.ScrollView
           ref={scrollViewRef}
           onScroll={handleScroll}
@@ -87,9 +87,10 @@ export function WeekSectionList({
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
+    paddingBottom: SPACING.md,
   },
 });

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@components/atoms/AppText';
+import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
+import { ReadOnlyBadge } from '@components/atoms/artwork/ReadOnlyBadge';
+import type { TableDay } from '@domain/weekSections';
+import { useAppTheme } from '@hooks/useAppTheme';
+import { useDayDescription } from '@hooks/useDayDescription';
+import { layoutStyles } from '@styles/layout';
+import { ICON_SIZE, RADIUS, SPACING } from '@styles/spacing';
+import { formatDay } from '@translations/dateFormats';
+
+export const TILE_PADDING_TOP = SPACING.xl;
+
+interface DayGroupTileProps {
+  tableDay: TableDay;
+  /** The height kept free for the wrappers that the parent draws above the tile. */
+  artworkSize: number;
+  onExpand: () => void;
+}
+
+/** The background, seal and caption of a day. It is a button if the day has wrappers. */
+export function DayGroupTile({ tableDay, artworkSize, onExpand }: DayGroupTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { caption, accessibilityLabel } = useDayDescription(tableDay);
+  const hasWrappers = tableDay.wrappers.length > 0;
+
+  const tileStyle = [
+    styles.tile,
+    tableDay.isReadOnly
+      ? { backgroundColor: colors.surfaceReadOnly, borderColor: colors.surfaceReadOnly }
+      : [styles.futureTile, { borderColor: colors.outlineVariant }],
+  ];
+  const content = (
+    <>
+      <View style={[layoutStyles.centered, { height: artworkSize }]}>
+        {!hasWrappers && <DayStatusMark tableDay={tableDay} size={artworkSize} />}
+      </View>
+      <AppText variant='labelMedium' color='onSurfaceVariant' isCentered>
+        {caption}
+      </AppText>
+      {tableDay.isReadOnly && (
+        <View style={styles.readOnlyBadge}>
+          <ReadOnlyBadge size={ICON_SIZE.md} />
+        </View>
+      )}
+      {tableDay.isPacked && hasWrappers && (
+        <View style={styles.packBadge}>
+          <PackArtwork flavour={null} size={ICON_SIZE.md} />
+        </View>
+      )}
+    </>
+  );
+
+  return hasWrappers ? (
+    <Pressable
+      role='button'
+      aria-label={t('currentWeek.day.expandOther', { description: accessibilityLabel })}
+      onPress={() => onExpand()}
+      style={({ pressed }) => [tileStyle, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible role='img' aria-label={accessibilityLabel} style={tileStyle}>
+      {content}
+    </View>
+  );
+}
+
+/** A pack, the ring of a bare day, or else the date of a day before the first use or to come. */
+function DayStatusMark({ tableDay, size }: { tableDay: TableDay; size: number }): ReactElement {
+  const { colors } = useAppTheme();
+
+  if (tableDay.isPacked) {
+    return <PackArtwork flavour={null} size={size} />;
+  }
+  if (tableDay.isEmpty) {
+    return <View style={[styles.emptyMark, { borderColor: colors.outline }]} />;
+  }
+  return (
+    <AppText variant='titleMedium' color='onSurfaceVariant' maxFontSizeMultiplier={1.4}>
+      {formatDay(tableDay.day, 'dayOfMonth')}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingTop: TILE_PADDING_TOP,
+    paddingBottom: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+  futureTile: { borderStyle: 'dashed' },
+  pressed: { opacity: 0.7 },
+  emptyMark: {
+    width: 32,
+    height: 32,
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+  readOnlyBadge: { position: 'absolute', top: 5, right: 5 },
+  packBadge: { position: 'absolute', top: 5, left: 7 },
+});
