@@ -37,7 +37,13 @@ export function ScreenHeader({
         accessibilityLabel={t(onClose ? 'common.close' : 'common.back')}
         onPress={onClose ?? (() => navigation.goBack())}
       />
-      <View style={[layoutStyles.fill, styles.titles, !isLargeText && styles.inlineTitles]}>
+      <View
+        style={[
+          layoutStyles.fill,
+          !actions && styles.titlesWithoutActions,
+          !isLargeText && styles.inlineTitles,
+        ]}
+      >
         <AppText role='heading' variant='titleLarge' maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
@@ -67,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: HEADER_PADDING,
     paddingVertical: SPACING.xs,
   },
-  titles: { paddingRight: SCREEN_MARGIN - HEADER_PADDING },
+  titlesWithoutActions: { paddingRight: SCREEN_MARGIN - HEADER_PADDING },
   inlineTitles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
