@@ -120,6 +120,17 @@ test.each([
   }
 );
 
+test('turning off the tilt highlight stops the moving gloss at once', async () => {
+  await renderApp({ journal: { wrappers: [{ day: '2027-01-13' }] } });
+  const queryGlosses = () =>
+    screen.queryAllByTestId('moving-gloss', { includeHiddenElements: true });
+  expect(queryGlosses()).not.toHaveLength(0);
+  await pressButton('Light');
+  await pressControl('switch', /^Tilt light/);
+  await pressButton('Back');
+  expect(queryGlosses()).toHaveLength(0);
+});
+
 test('the tilt row explains that reduce-motion overrides it', async () => {
   await openSettings({ isReduceMotionEnabled: true });
   expect(screen.getByText('Resting while your phone reduces motion')).toBeOnTheScreen();
