@@ -22,7 +22,6 @@ const REJECTED_FILES = {
   truncated: SMALL_BACKUP_TEXT.slice(0, 500),
   newer: SMALL_BACKUP_TEXT.replace('"version":1', '"version":2'),
   invalid: SMALL_BACKUP_TEXT.replace('late film', 'a late film'),
-  'too-large': Buffer.alloc(50_000_001),
 };
 
 /** A state that starts in Light, by default with a journal of a few months. */
@@ -110,6 +109,15 @@ const SETTINGS_STATES: ScreenState[] = [
     name: `backup-import-${kind}`,
     steps: ({ page }) => pickBackupFile(page, content),
   })),
+  {
+    name: 'backup-import-too-large',
+    async steps({ page }) {
+      await page.evaluate(() => {
+        Object.defineProperty(Blob.prototype, 'size', { value: 60_000_000 });
+      });
+      await pickBackupFile(page, SMALL_BACKUP_TEXT);
+    },
+  },
   {
     name: 'lock-no-passcode',
     debugSettings: { authenticationOutcome: 'noPasscode' },

@@ -49,7 +49,8 @@ export const backup = {
     unchangedTitle: 'Nothing was missing',
     unchangedMessage: 'Your journal already has everything in this backup.',
     skippedHeading: "These couldn't be read on this phone, so they were left as they are:",
-    skippedPackAdvice: 'To get a pack back, delete it from your drawer and restore again.',
+    skippedPackAdvice:
+      "To use the backup's copy of a pack, delete yours from the drawer and restore again.",
     interruptedTitle: 'The restore stopped',
     interruptedMessage:
       "Your phone couldn't save all of it and may be short of space. Nothing is lost: trying again carries on where it stopped.",

@@ -11,7 +11,7 @@ export function openSettings(page: Page) {
 }
 
 /** Starts a restore from the current screen, with a file that holds `content`. */
-export async function pickBackupFile(page: Page, content: string | Buffer) {
+export async function pickBackupFile(page: Page, content: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButtons(page, /^Restore a backup/);
   await (
