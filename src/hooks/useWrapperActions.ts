@@ -52,26 +52,29 @@ export function useWrapperActions(): WrapperActions {
     );
   }
 
-  function showUndoToast(message: string, wrapper: Wrapper): void {
-    async function restoreWrapper(): Promise<void> {
-      const result = await store.getState().restoreWrapper(wrapper);
-      if (!result.ok && result.reason === 'saveFailed') {
-        // The toast holds the only copy of the wrapper, so it offers Undo again.
-        showUndoToast(t('failure.saveFailed'), wrapper);
-      } else if (!result.ok) {
-        reportFailure(result.reason);
-      }
-    }
-    showToast({
-      message,
-      action: { label: t('currentWeek.action.undo'), onPress: () => void restoreWrapper() },
-    });
+  function showUndoToast(wrapper: Wrapper): void {
+    const action = {
+      label: t('currentWeek.action.undo'),
+      onPress: (): void =>
+        void store
+          .getState()
+          .restoreWrapper(wrapper)
+          .then(result => {
+            if (!result.ok && result.reason === 'saveFailed') {
+              // The toast holds the only copy of the wrapper, so it offers Undo again.
+              showToast({ message: t('failure.saveFailed'), action });
+            } else if (!result.ok) {
+              reportFailure(result.reason);
+            }
+          }),
+    };
+    showToast({ message: t('currentWeek.action.deleted', { tag: wrapper.tag }), action });
   }
 
   async function deleteWrapper(wrapper: Wrapper): Promise<boolean> {
     const result = await store.getState().deleteWrapper(wrapper.id);
     if (result.ok) {
-      showUndoToast(t('currentWeek.action.deleted', { tag: wrapper.tag }), result.value);
+      showUndoToast(result.value);
     } else {
       reportFailure(result.reason);
     }

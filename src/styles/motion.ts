@@ -13,14 +13,14 @@ export const SHORT_TIMING = {
 } satisfies WithTimingConfig;
 
 export const FIRM_SPRING = {
-  duration: 260,
+  duration: 380,
   dampingRatio: 0.8,
   reduceMotion: ReduceMotion.Never,
 } satisfies WithSpringConfig;
 
 export const BOUNCY_SPRING = {
-  duration: 460,
-  dampingRatio: 0.58,
+  duration: 850,
+  dampingRatio: 0.55,
   reduceMotion: ReduceMotion.Never,
 } satisfies WithSpringConfig;
 

@@ -1,11 +1,13 @@
 import { Fragment, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
+  interpolate,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withSpring,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 
@@ -13,13 +15,16 @@ import { AppIcon, DAY_PART_ICONS } from '@components/atoms/AppIcon';
 import { SectionLabel } from '@components/atoms/SectionLabel';
 import type { TableDay } from '@domain/weekSections';
 import { useReducedMotion } from '@hooks/useReducedMotion';
+import type { DayPart } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
-import { FIRM_SPRING, SHORT_TIMING } from '@styles/motion';
+import { FIRM_SPRING } from '@styles/motion';
 import { ICON_SIZE, SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
 import { DayWrapperRow } from './DayWrapperRow';
 
-const EXPAND_SPRING = { ...FIRM_SPRING, duration: 480 };
+const EXPAND_SPRING = { ...FIRM_SPRING, duration: 700 };
+/** The rows wait until the sheet has mostly faded in. */
+const EXPAND_DELAY_MS = 100;
 const APPROXIMATE_ROW_HEIGHT = 64;
 const DEGREES_PER_ROW = 3;
 /** Rows after this index start as far from their position as the row at this index does. */
@@ -27,13 +32,16 @@ const MAX_ANIMATED_INDEX = 8;
 
 /** The wrappers of one day by part. The rows start as one stack and spread out like a fan. */
 export function DayWrapperList({ tableDay }: { tableDay: TableDay }): ReactElement {
-  const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(isMotionReduced ? 1 : 0);
   const { wrappers } = tableDay;
 
   useEffect(() => {
-    progress.set(isMotionReduced ? withTiming(1, SHORT_TIMING) : withSpring(1, EXPAND_SPRING));
+    progress.set(
+      isMotionReduced
+        ? 1
+        : withDelay(EXPAND_DELAY_MS, withSpring(1, EXPAND_SPRING), ReduceMotion.Never)
+    );
   }, [isMotionReduced, progress]);
 
   return (
@@ -41,20 +49,35 @@ export function DayWrapperList({ tableDay }: { tableDay: TableDay }): ReactEleme
       {wrappers.map((wrapper, index) => (
         <Fragment key={`${wrapper.part}:${wrapper.id}`}>
           {wrapper.part !== wrappers[index - 1]?.part && (
-            <View style={[layoutStyles.row, styles.partLabel]}>
-              <AppIcon name={DAY_PART_ICONS[wrapper.part]} size={ICON_SIZE.sm} />
-              <SectionLabel text={t(`common.dayPart.${wrapper.part}`)} />
-            </View>
+            <PartLabel part={wrapper.part} progress={progress} />
           )}
-          <ExpandingRow
-            index={isMotionReduced ? 0 : Math.min(index, MAX_ANIMATED_INDEX)}
-            progress={progress}
-          >
+          <ExpandingRow index={Math.min(index, MAX_ANIMATED_INDEX)} progress={progress}>
             <DayWrapperRow wrapper={wrapper} tableDay={tableDay} />
           </ExpandingRow>
         </Fragment>
       ))}
     </>
+  );
+}
+
+function PartLabel({
+  part,
+  progress,
+}: {
+  part: DayPart;
+  progress: SharedValue<number>;
+}): ReactElement {
+  const { t } = useTranslation();
+  // Appears after the rows have passed over it.
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0.8, 1], [0, 1], 'clamp'),
+  }));
+
+  return (
+    <Animated.View style={[layoutStyles.row, styles.partLabel, fadeStyle]}>
+      <AppIcon name={DAY_PART_ICONS[part]} size={ICON_SIZE.sm} />
+      <SectionLabel text={t(`common.dayPart.${part}`)} />
+    </Animated.View>
   );
 }
 
