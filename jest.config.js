@@ -51,6 +51,8 @@ module.exports = {
   projects,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
+  // The default of 500 ms is too short for a worker that holds React Native on a busy machine.
+  workerGracefulExitTimeout: 30_000,
   // With a cold cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 180_000,
   watchman: false,

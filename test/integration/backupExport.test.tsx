@@ -3,13 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createFakeFile } from '@test/fakes/fakeDocuments';
 import { COMPLETE_JOURNAL, createBackupText } from '@test/setup/backupSamples';
 
-import { pressButton, renderSettings } from './support/journalData';
+import { renderSettings } from './support/journalData';
+import { pressButton } from './support/pressControl';
 
 const FAILURE_MESSAGE = "Couldn't save there; try again";
 
 async function openExportDialog(storageEntries?: Record<string, string>) {
   const app = await renderSettings({ journal: COMPLETE_JOURNAL, storageEntries });
-  await pressButton(app, /^Save a backup/);
+  await pressButton(/^Save a backup/);
   return app;
 }
 
@@ -22,7 +23,7 @@ test('the dialog says that the file is readable by whoever holds it', async () =
 test('the whole journal is written to one dated file', async () => {
   const app = await openExportDialog();
 
-  await pressButton(app, 'Choose a folder');
+  await pressButton('Choose a folder');
 
   const files = app.services.documents.writtenFiles;
   expect(files.map(({ fileName, text }) => [fileName, JSON.parse(text)])).toEqual([
@@ -31,9 +32,9 @@ test('the whole journal is written to one dated file', async () => {
 });
 
 test('the result shows what the file holds', async () => {
-  const app = await openExportDialog();
+  await openExportDialog();
 
-  await pressButton(app, 'Choose a folder');
+  await pressButton('Choose a folder');
 
   expect(screen.getByText('Backup saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Wrappers: 4')).toBeOnTheScreen();
@@ -43,7 +44,7 @@ test('a cancelled picker returns to the dialog without an error', async () => {
   const app = await openExportDialog();
   app.services.documents.directoryToPick = null;
 
-  await pressButton(app, 'Choose a folder');
+  await pressButton('Choose a folder');
 
   expect(screen.getByRole('button', { name: 'Choose a folder' })).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
@@ -56,7 +57,7 @@ test.each([
   const app = await openExportDialog();
   app.services.documents.directoryToPick = { writeTextFile };
 
-  await pressButton(app, 'Choose a folder');
+  await pressButton('Choose a folder');
 
   expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
 });
@@ -66,9 +67,9 @@ test.each([
   ['archivedPauses:2026', 'Pauses from 2026'],
   ['vows', 'Your vows'],
 ])('with the damaged key %s the result names what the file lacks', async (key, expectedText) => {
-  const app = await openExportDialog({ [key]: '{' });
+  await openExportDialog({ [key]: '{' });
 
-  await pressButton(app, 'Choose a folder');
+  await pressButton('Choose a folder');
 
   expect(screen.getByText('Saved, with gaps')).toBeOnTheScreen();
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { COMPLETE_JOURNAL, createBackupText } from '@test/setup/backupSamples';
 
-import { pickBackupText, pressButton, renderSettings } from './support/journalData';
+import { pickBackupText, renderSettings } from './support/journalData';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 const BACKUP_TEXT = createBackupText();
@@ -17,7 +18,7 @@ describe('on a fresh install', () => {
   async function restoreFromOnboarding() {
     const app = await renderApp();
     await pickBackupText(app, BACKUP_TEXT);
-    await pressButton(app, 'Restore');
+    await pressButton('Restore');
     return app;
   }
 
@@ -28,9 +29,9 @@ describe('on a fresh install', () => {
   });
 
   test('closing the result shows the restored table', async () => {
-    const app = await restoreFromOnboarding();
+    await restoreFromOnboarding();
 
-    await pressButton(app, 'Done');
+    await pressButton('Done');
 
     expect(screen.getByText('From 14 – 20 Dec', { exact: false })).toBeOnTheScreen();
   });
@@ -48,15 +49,15 @@ test('cancelling the preview changes nothing', async () => {
   const expectedEntries = new Map(app.services.storage.entries);
   await pickBackupText(app, BACKUP_TEXT);
 
-  await pressButton(app, 'Cancel');
+  await pressButton('Cancel');
 
   expect(app.services.storage.entries).toEqual(expectedEntries);
 });
 
 test('a cancelled picker shows no dialog', async () => {
-  const app = await renderSettings({ journal: {} });
+  await renderSettings({ journal: {} });
 
-  await pressButton(app, /^Restore a backup/);
+  await pressButton(/^Restore a backup/);
 
   expect(screen.getByRole('button', { name: /^Save a backup/ })).toBeOnTheScreen();
 });
@@ -71,15 +72,15 @@ test('progress shows while the restore is writing', async () => {
   const app = await openPreview();
   void app.services.storage.endProcessAtCall(1);
 
-  await pressButton(app, 'Restore');
+  await pressButton('Restore');
 
   expect(screen.getByRole('progressbar', { name: 'Restoring your journal' })).toBeOnTheScreen();
 });
 
 test('a backup that adds nothing says so', async () => {
-  const app = await openPreview(COMPLETE_JOURNAL);
+  await openPreview(COMPLETE_JOURNAL);
 
-  await pressButton(app, 'Restore');
+  await pressButton('Restore');
 
   expect(screen.getByText('Nothing was missing')).toBeOnTheScreen();
 });
@@ -87,10 +88,10 @@ test('a backup that adds nothing says so', async () => {
 test('a restore that could not write completes on a retry', async () => {
   const app = await openPreview();
   app.services.storage.setRejectWrites(true);
-  await pressButton(app, 'Restore');
+  await pressButton('Restore');
   app.services.storage.setRejectWrites(false);
 
-  await pressButton(app, 'Try again');
+  await pressButton('Try again');
 
   expect(screen.getByLabelText('Wrappers: 4')).toBeOnTheScreen();
 });
@@ -99,7 +100,7 @@ test('the result names a damaged part that was left as it is', async () => {
   const app = await renderSettings({ journal: {}, storageEntries: { vows: '{' } });
   await pickBackupText(app, BACKUP_TEXT);
 
-  await pressButton(app, 'Restore');
+  await pressButton('Restore');
 
   expect(screen.getByText('Restored, with gaps')).toBeOnTheScreen();
   expect(screen.getByText('Your vows')).toBeOnTheScreen();
@@ -125,7 +126,7 @@ describe('a bad file', () => {
     const app = await renderSettings({ journal: {} });
     app.services.documents.fileToPick = { byteCount: 60_000_000, readText: jest.fn() };
 
-    await pressButton(app, /^Restore a backup/);
+    await pressButton(/^Restore a backup/);
 
     expect(screen.getByText(/over 50 MB/)).toBeOnTheScreen();
   });
@@ -135,7 +136,7 @@ describe('a bad file', () => {
     await pickBackupText(app, '');
     app.services.documents.fileToPick = { byteCount: 1, readText: async () => BACKUP_TEXT };
 
-    await pressButton(app, 'Choose another');
+    await pressButton('Choose another');
 
     expect(screen.getByText('Restore this backup?')).toBeOnTheScreen();
   });

@@ -2,21 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import { COMPLETE_JOURNAL } from '@test/setup/backupSamples';
 
-import { pressButton, renderSettings } from './support/journalData';
+import { renderSettings } from './support/journalData';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 const JOURNAL = { ...COMPLETE_JOURNAL, settings: { reminderOn: true, lockOn: true } };
 
 async function openConfirmation() {
   const app = await renderSettings({ journal: JOURNAL });
-  await pressButton(app, /^Erase everything/);
+  await pressButton(/^Erase everything/);
   return app;
 }
 
 test('cancelling the confirmation keeps the journal', async () => {
   const app = await openConfirmation();
 
-  await pressButton(app, 'Cancel');
+  await pressButton('Cancel');
 
   expect(app.services.storage.entries.has('wrappers')).toBe(true);
 });
@@ -24,9 +25,9 @@ test('cancelling the confirmation keeps the journal', async () => {
 test('the confirmation saves a backup and then asks again', async () => {
   const app = await openConfirmation();
 
-  await pressButton(app, 'Save a backup first');
-  await pressButton(app, 'Choose a folder');
-  await pressButton(app, 'Done');
+  await pressButton('Save a backup first');
+  await pressButton('Choose a folder');
+  await pressButton('Done');
 
   expect(app.services.documents.writtenFiles).toHaveLength(1);
   expect(screen.getByText('Erase everything?')).toBeOnTheScreen();
@@ -38,7 +39,7 @@ test('erasing removes the keys, the reminder, temporary files and the snapshot',
   documents.temporaryFileCount = 1;
   imageSharing.storedFileName = 'pack.png';
 
-  await pressButton(app, 'Erase');
+  await pressButton('Erase');
 
   expect([storage.entries.size, documents.temporaryFileCount]).toEqual([0, 0]);
   expect(reminders.scheduledReminder).toBeNull();
@@ -47,7 +48,8 @@ test('erasing removes the keys, the reminder, temporary files and the snapshot',
 });
 
 test('erasing returns to onboarding', async () => {
-  await pressButton(await openConfirmation(), 'Erase');
+  await openConfirmation();
+  await pressButton('Erase');
 
   expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
 });
@@ -55,7 +57,7 @@ test('erasing returns to onboarding', async () => {
 test('erasing ends the app-switcher protection', async () => {
   const app = await openConfirmation();
 
-  await pressButton(app, 'Erase');
+  await pressButton('Erase');
 
   expect(app.services.screenPrivacy.isAppSwitcherHidden).toBe(false);
 });
@@ -64,7 +66,7 @@ test('a failed erase keeps the dialog and the reminder', async () => {
   const app = await openConfirmation();
   app.services.storage.setRejectWrites(true);
 
-  await pressButton(app, 'Erase');
+  await pressButton('Erase');
 
   expect(screen.getByText("Couldn't save; try again")).toBeOnTheScreen();
   expect(app.services.reminders.scheduledReminder).not.toBeNull();
@@ -75,7 +77,7 @@ test('a failed cleanup is reported after the journal is erased', async () => {
   app.services.weekCountPublisher.deleteSnapshot = () =>
     Promise.reject(new Error('Simulated failure'));
 
-  await pressButton(app, 'Erase');
+  await pressButton('Erase');
 
   expect(screen.getByText(/a few traces may be left/)).toBeOnTheScreen();
 });
@@ -84,8 +86,8 @@ test('starting over from the recovery screen also removes temporary files', asyn
   const app = await renderApp({ journal: JOURNAL, storageEntries: { wrappers: '{' } });
   app.services.documents.temporaryFileCount = 1;
 
-  await pressButton(app, 'Start over');
-  await pressButton(app, 'Erase it');
+  await pressButton('Start over');
+  await pressButton('Erase it');
 
   expect(app.services.documents.temporaryFileCount).toBe(0);
 });

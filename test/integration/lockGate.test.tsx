@@ -5,7 +5,8 @@ import type { JournalDescription } from '@dev/sampleJournals/journalBuilder';
 import type { AuthenticationResult } from '@services/authenticator';
 
 import { settleApp } from './support/advanceTime';
-import { pressButton, type RenderedApp } from './support/journalData';
+import { type RenderedApp } from './support/journalData';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 const TAG_LABEL = 'Two words about where you are';
@@ -41,7 +42,7 @@ async function launchUnlocked() {
 
 function unlockJournal(app: RenderedApp) {
   app.services.authenticator.result = 'success';
-  return pressButton(app, 'Unlock');
+  return pressButton('Unlock');
 }
 
 afterEach(() => jest.clearAllMocks());
@@ -115,7 +116,7 @@ describe('after the background', () => {
 
   test('a half-typed form survives', async () => {
     const app = await launchUnlocked();
-    await pressButton(app, 'Lay a wrapper');
+    await pressButton('Lay a wrapper');
     await app.user.type(screen.getByLabelText(TAG_LABEL), 'rainy');
     await app.passMinutesInBackground(5);
 
@@ -135,7 +136,7 @@ describe('after the background', () => {
 
   test('a toast of the content does not show on the lock screen', async () => {
     const app = await launchUnlocked();
-    await pressButton(app, 'Light');
+    await pressButton('Light');
     app.services.storage.setRejectWrites(true);
     await app.user.press(screen.getByRole('switch', { name: /^Lock the journal/ }));
 
@@ -152,7 +153,7 @@ describe.each([
 ])('after the app opened %s', (_sheet, buttonNames) => {
   async function returnAfterMinutes(minutes: number) {
     const app = await launchUnlocked();
-    for (const name of buttonNames) await pressButton(app, name);
+    for (const name of buttonNames) await pressButton(name);
     await app.passMinutesInBackground(minutes);
   }
 
@@ -205,7 +206,7 @@ describe("Android's back button while locked", () => {
   test('does not close the screen beneath', async () => {
     const pressBackButton = installBackButton();
     const app = await launchUnlocked();
-    await pressButton(app, 'Lay a wrapper');
+    await pressButton('Lay a wrapper');
     await app.passMinutesInBackground(5);
 
     await pressBackButton();

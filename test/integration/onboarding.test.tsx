@@ -1,16 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { settleApp } from './support/advanceTime';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
-async function goToLastPage(user) {
-  await user.press(screen.getByRole('button', { name: 'Next' }));
-  await user.press(screen.getByRole('button', { name: 'Next' }));
-}
-
-async function pressStart(user) {
-  await user.press(screen.getByRole('button', { name: 'Start' }));
-  await settleApp();
+async function goToLastPage() {
+  await pressButton('Next');
+  await pressButton('Next');
 }
 
 function getStoredSettings(services) {
@@ -18,11 +13,11 @@ function getStoredSettings(services) {
 }
 
 test('acceptance check 1: a fresh install shows Welcome, and Start shows the empty Table', async () => {
-  const { user } = await renderApp();
+  await renderApp();
   expect(screen.getByRole('heading', { name: 'Every sweet leaves a wrapper' })).toBeOnTheScreen();
 
-  await goToLastPage(user);
-  await pressStart(user);
+  await goToLastPage();
+  await pressButton('Start');
 
   expect(screen.getByText('No wrappers yet this week.')).toBeOnTheScreen();
 });
@@ -41,32 +36,32 @@ test('a swipe changes the page', async () => {
 });
 
 test('the clearing day defaults to Sunday', async () => {
-  const { user } = await renderApp();
-  await goToLastPage(user);
+  await renderApp();
+  await goToLastPage();
   expect(screen.getByRole('radio', { name: 'Sunday' })).toBeChecked();
 });
 
 test('Start saves the selected clearing day', async () => {
   const { user, services } = await renderApp();
-  await goToLastPage(user);
+  await goToLastPage();
   await user.press(screen.getByRole('radio', { name: 'Wednesday' }));
-  await pressStart(user);
+  await pressButton('Start');
   expect(getStoredSettings(services)).toMatchObject({ onboarded: true, clearingDay: 3 });
 });
 
 test('onboarding does not show again after a restart', async () => {
-  const { user, restartApp } = await renderApp();
-  await goToLastPage(user);
-  await pressStart(user);
+  const { restartApp } = await renderApp();
+  await goToLastPage();
+  await pressButton('Start');
   await restartApp();
   expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
 });
 
 test('a failed save keeps onboarding open with a message', async () => {
-  const { user, services } = await renderApp();
-  await goToLastPage(user);
+  const { services } = await renderApp();
+  await goToLastPage();
   services.storage.setRejectWrites(true);
-  await pressStart(user);
+  await pressButton('Start');
   expect(screen.getByText("Couldn't save; try again")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });

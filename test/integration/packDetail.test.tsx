@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEN_WRAPPERS } from '@test/fixtures/weekWrappers';
-import { openPackDetail } from '@test/integration/support/openPackDetail';
+
+import { openPackDetail } from './support/openPackDetail';
+import { pressButton } from './support/pressControl';
 
 const ARCHIVE_KEY = 'archivedWrappers:pack-2027-01-11';
 const DAMAGED_PACK = { storageEntries: { [ARCHIVE_KEY]: '{' } };
@@ -22,7 +24,7 @@ describe('contents', () => {
   });
 
   test('pressing a wrapper shows its tag', async () => {
-    const { pressButton } = await openPackDetail();
+    await openPackDetail();
 
     await pressButton('White bar, quiet library');
 
@@ -57,7 +59,7 @@ describe('contents', () => {
 
 describe('restoring', () => {
   test('acceptance check 9: untying returns the wrappers to the table and removes the pack', async () => {
-    const { pressButton } = await openPackDetail();
+    await openPackDetail();
 
     await pressButton('Untie');
     await pressButton('Untie');
@@ -70,7 +72,7 @@ describe('restoring', () => {
   });
 
   test('the wrappers of the current week merge into its days', async () => {
-    const { pressButton } = await openPackDetail({ now: '2027-01-17T22:00' });
+    await openPackDetail({ now: '2027-01-17T22:00' });
 
     await pressButton('Untie');
     await pressButton('Untie');
@@ -80,7 +82,7 @@ describe('restoring', () => {
   });
 
   test('cancelling keeps the pack', async () => {
-    const { pressButton, services } = await openPackDetail();
+    const { services } = await openPackDetail();
 
     await pressButton('Untie');
     await pressButton('Cancel');
@@ -90,7 +92,7 @@ describe('restoring', () => {
   });
 
   test('a failed save keeps the dialog open', async () => {
-    const { pressButton, services } = await openPackDetail();
+    const { services } = await openPackDetail();
     services.storage.setRejectWrites(true);
 
     await pressButton('Untie');
@@ -114,7 +116,7 @@ describe('deleting', () => {
     [10, /^The 10 wrappers inside are deleted/],
   ])('the dialog gives the wrapper count %i', async (count, expectedMessage) => {
     const packs = [{ weekStart: '2027-01-11', wrappers: TEN_WRAPPERS.slice(0, count) }];
-    const { pressButton } = await openPackDetail({ journal: { packs } });
+    await openPackDetail({ journal: { packs } });
 
     await pressButton('Delete pack');
 
@@ -122,7 +124,7 @@ describe('deleting', () => {
   });
 
   test('confirming deletes the pack and returns to the list', async () => {
-    const { pressButton, services } = await openPackDetail();
+    const { services } = await openPackDetail();
 
     await pressButton('Delete pack');
     await pressButton('Delete');
@@ -132,7 +134,7 @@ describe('deleting', () => {
   });
 
   test('cancelling keeps the pack', async () => {
-    const { pressButton, services } = await openPackDetail();
+    const { services } = await openPackDetail();
 
     await pressButton('Delete pack');
     await pressButton('Cancel');
@@ -150,7 +152,7 @@ describe('a damaged pack', () => {
   });
 
   test('opens after a successful retry', async () => {
-    const { pressButton, services } = await openPackDetail({
+    const { services } = await openPackDetail({
       configureServices: ({ storage }) => storage.setUnreadableKeys([ARCHIVE_KEY]),
     });
     services.storage.setUnreadableKeys([]);
@@ -161,7 +163,7 @@ describe('a damaged pack', () => {
   });
 
   test('reports a failed retry', async () => {
-    const { pressButton } = await openPackDetail(DAMAGED_PACK);
+    await openPackDetail(DAMAGED_PACK);
 
     await pressButton('Try again');
 
@@ -169,7 +171,7 @@ describe('a damaged pack', () => {
   });
 
   test('can be deleted', async () => {
-    const { pressButton } = await openPackDetail(DAMAGED_PACK);
+    await openPackDetail(DAMAGED_PACK);
 
     await pressButton('Delete pack');
     await pressButton('Delete');

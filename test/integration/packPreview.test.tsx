@@ -21,12 +21,12 @@ async function openPreview(options: Parameters<typeof renderApp>[0] = {}) {
   return app;
 }
 
-function pressButton({ user }: App, name: string) {
+function pressWithoutSettling({ user }: App, name: string) {
   return user.press(screen.getByRole('button', { name }));
 }
 
 async function createPack(app: App) {
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
   await advanceTimers(ANIMATION_TIMEOUT_MS);
 }
 
@@ -54,7 +54,7 @@ test('acceptance check 7: pulling the thread and tying moves 5 wrappers into one
 
   expect(screen.getByText('This week is tied and in your drawer.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /rainy bus/ })).toBeNull();
-  await pressButton(app, 'Drawer');
+  await pressWithoutSettling(app, 'Drawer');
   expect(screen.getByText('1 pack')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^11 – 17 Jan.*5 wrappers/ })).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('the preview counts an empty clearing day as an empty day', async () => {
 test('leaving the preview creates no pack', async () => {
   const app = await openPreview();
 
-  await pressButton(app, 'Back');
+  await pressWithoutSettling(app, 'Back');
   await settleApp();
 
   expect(getStoredPacks(app)).toEqual([]);
@@ -79,7 +79,7 @@ test('the animation starts only after the pack is stored', async () => {
   const app = await openPreview();
   const resumeWrites = suspendWrites(app);
 
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
   await settleApp();
   expect(queryAnimation()).toBeNull();
 
@@ -118,7 +118,7 @@ test('a failed save keeps the preview open, without success feedback', async () 
 test('a retry after a failed save creates the pack', async () => {
   const app = await openPreview();
   app.services.storage.setRejectWrites(true);
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
   app.services.storage.setRejectWrites(false);
 
   await createPack(app);
@@ -129,10 +129,10 @@ test('a retry after a failed save creates the pack', async () => {
 test('a successful retry hides the earlier failure', async () => {
   const app = await openPreview();
   app.services.storage.setRejectWrites(true);
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
   app.services.storage.setRejectWrites(false);
 
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
 
   expect(screen.queryByText("Couldn't save; try again")).toBeNull();
 });
@@ -152,19 +152,19 @@ test('a double press creates one pack and plays the feedback once', async () => 
 
 test('going back during the animation reports the result at once', async () => {
   const app = await openPreview();
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
 
-  await pressButton(app, 'Back');
+  await pressWithoutSettling(app, 'Back');
 
   expect(screen.getByText(CREATED_MESSAGE)).toBeOnTheScreen();
 });
 
 test('an interrupted animation does not close the next screen', async () => {
   const app = await openPreview();
-  await pressButton(app, 'Tie');
-  await pressButton(app, 'Back');
+  await pressWithoutSettling(app, 'Tie');
+  await pressWithoutSettling(app, 'Back');
 
-  await pressButton(app, 'Drawer');
+  await pressWithoutSettling(app, 'Drawer');
   await advanceTimers(ANIMATION_TIMEOUT_MS);
 
   expect(screen.getByRole('heading', { name: 'Drawer' })).toBeOnTheScreen();
@@ -173,9 +173,9 @@ test('an interrupted animation does not close the next screen', async () => {
 test('going back during the save still reports the result', async () => {
   const app = await openPreview();
   const resumeWrites = suspendWrites(app);
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
 
-  await pressButton(app, 'Back');
+  await pressWithoutSettling(app, 'Back');
   await act(async () => resumeWrites());
   await settleApp();
 
@@ -184,7 +184,7 @@ test('going back during the save still reports the result', async () => {
 
 test('the end of the animation does not close a form that a voice action opened', async () => {
   const app = await openPreview();
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
 
   await act(async () => app.services.voiceAssistant.requestLayWrapper());
   await advanceTimers(ANIMATION_TIMEOUT_MS);
@@ -228,7 +228,7 @@ test('the preview covers only the days that no earlier pack covers', async () =>
 test('reduce-motion replaces the animation with a short fade', async () => {
   const app = await openPreview({ isReduceMotionEnabled: true });
 
-  await pressButton(app, 'Tie');
+  await pressWithoutSettling(app, 'Tie');
   expect(screen.getByRole('heading', { name: 'All tied up' })).toBeOnTheScreen();
   expect(queryAnimation()).toBeNull();
 

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { openPackDetail } from '@test/integration/support/openPackDetail';
+import { openPackDetail } from './support/openPackDetail';
+import { pressButton } from './support/pressControl';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
@@ -10,7 +11,7 @@ function queryImageText(text: string | RegExp) {
 }
 
 test('acceptance check 10: the share sheet opens with a PNG of the week', async () => {
-  const { pressButton, services } = await openPackDetail();
+  const { services } = await openPackDetail();
 
   await pressButton('Share as picture');
 
@@ -39,7 +40,7 @@ test('the switch adds the most frequent tags to the image', async () => {
 });
 
 test('the switch is off again on the next visit', async () => {
-  const { user, pressButton } = await openPackDetail();
+  const { user } = await openPackDetail();
   await user.press(screen.getByRole('switch'));
 
   await pressButton('Back');
@@ -49,7 +50,7 @@ test('the switch is off again on the next visit', async () => {
 });
 
 test('a second press is ignored while the share sheet is open', async () => {
-  const { pressButton, services } = await openPackDetail();
+  const { services } = await openPackDetail();
   const shareViewAsImage = jest
     .spyOn(services.imageSharing, 'shareViewAsImage')
     .mockReturnValue(new Promise(() => {}));
@@ -61,7 +62,7 @@ test('a second press is ignored while the share sheet is open', async () => {
 });
 
 test('a failed share shows a message', async () => {
-  const { pressButton, services } = await openPackDetail();
+  const { services } = await openPackDetail();
   services.imageSharing.shouldFail = true;
 
   await pressButton('Share as picture');
@@ -70,7 +71,7 @@ test('a failed share shows a message', async () => {
 });
 
 test('the shared PNG is deleted at the next launch', async () => {
-  const { pressButton, services, restartApp } = await openPackDetail();
+  const { services, restartApp } = await openPackDetail();
   await pressButton('Share as picture');
   expect(services.imageSharing.storedFileName).not.toBeNull();
 

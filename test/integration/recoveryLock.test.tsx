@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './support/journalData';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 async function launchDamaged(lockOn: boolean, damagedKey: string) {
@@ -18,7 +18,7 @@ test.each([
 ])('no raw copy is saved without authentication when the lock %s', async (_state, lockOn, key) => {
   const app = await launchDamaged(lockOn, key);
 
-  await pressButton(app, 'Save a copy');
+  await pressButton('Save a copy');
 
   expect(app.services.documents.writtenFiles).toEqual([]);
 });
@@ -27,7 +27,7 @@ test('a raw copy is saved after a successful authentication', async () => {
   const app = await launchDamaged(true, 'wrappers');
   app.services.authenticator.result = 'success';
 
-  await pressButton(app, 'Save a copy');
+  await pressButton('Save a copy');
 
   expect(app.services.documents.writtenFiles).toHaveLength(1);
 });
@@ -35,7 +35,7 @@ test('a raw copy is saved after a successful authentication', async () => {
 test('a raw copy needs no authentication when the lock is off', async () => {
   const app = await launchDamaged(false, 'wrappers');
 
-  await pressButton(app, 'Save a copy');
+  await pressButton('Save a copy');
 
   expect(app.services.documents.writtenFiles).toHaveLength(1);
 });
@@ -44,15 +44,15 @@ test('a raw copy needs no authentication after the passcode was removed', async 
   const app = await launchDamaged(true, 'wrappers');
   app.services.authenticator.hasPasscode = false;
 
-  await pressButton(app, 'Save a copy');
+  await pressButton('Save a copy');
 
   expect(app.services.documents.writtenFiles).toHaveLength(1);
 });
 
 test('starting over is not offered without authentication when the lock is on', async () => {
-  const app = await launchDamaged(true, 'wrappers');
+  await launchDamaged(true, 'wrappers');
 
-  await pressButton(app, 'Start over');
+  await pressButton('Start over');
 
   expect(screen.queryByText('Start over?')).not.toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test('a journal that opens on a retry is locked', async () => {
   const app = await launchDamaged(true, 'wrappers');
   app.services.storage.entries.set('wrappers', '[]');
 
-  await pressButton(app, 'Try again');
+  await pressButton('Try again');
 
   expect(screen.getByText('Your journal is locked')).toBeOnTheScreen();
 });

@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { settleApp } from './support/advanceTime';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 const journal = { wrappers: [{ day: '2027-01-13' }] };
 const damagedOptions = { journal, storageEntries: { wrappers: '{' } };
 const newerOptions = { journal, storageEntries: { journalMetadata: '{"schemaVersion":99}' } };
-
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await settleApp();
-}
 
 describe('a damaged launch key', () => {
   test('shows the recovery screen and is not overwritten', async () => {
@@ -20,38 +15,38 @@ describe('a damaged launch key', () => {
   });
 
   test('a retry opens the journal once the key is readable', async () => {
-    const { user, services } = await renderApp({
+    const { services } = await renderApp({
       journal,
       configureServices: ({ storage }) => storage.setUnreadableKeys(['wrappers']),
     });
     services.storage.setUnreadableKeys([]);
-    await pressButton(user, 'Try again');
+    await pressButton('Try again');
     expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
   });
 
   test('a retry that fails says so', async () => {
-    const { user } = await renderApp(damagedOptions);
-    await pressButton(user, 'Try again');
+    await renderApp(damagedOptions);
+    await pressButton('Try again');
     expect(screen.getByText(/It still won't open/)).toBeOnTheScreen();
   });
 
   test('the raw copy holds every stored value', async () => {
-    const { user, services } = await renderApp(damagedOptions);
-    await pressButton(user, 'Save a copy');
+    const { services } = await renderApp(damagedOptions);
+    await pressButton('Save a copy');
     const [{ text }] = services.documents.writtenFiles;
     expect(JSON.parse(text)).toEqual(Object.fromEntries(services.storage.entries));
   });
 
   test('starting over erases nothing before the confirmation', async () => {
-    const { user, services } = await renderApp(damagedOptions);
-    await pressButton(user, 'Start over');
+    const { services } = await renderApp(damagedOptions);
+    await pressButton('Start over');
     expect(services.storage.entries.get('wrappers')).toBe('{');
   });
 
   test('a confirmed start over erases every key and shows onboarding', async () => {
-    const { user, services } = await renderApp(damagedOptions);
-    await pressButton(user, 'Start over');
-    await pressButton(user, 'Erase it');
+    const { services } = await renderApp(damagedOptions);
+    await pressButton('Start over');
+    await pressButton('Erase it');
     expect(services.storage.entries.size).toBe(0);
     expect(screen.getByText('Every sweet leaves a wrapper')).toBeOnTheScreen();
   });
@@ -88,8 +83,8 @@ describe('an error in the component tree', () => {
   });
 
   test('a retry mounts the screens again', async () => {
-    const { user } = await renderAppWithOneError();
-    await pressButton(user, 'Try again');
+    await renderAppWithOneError();
+    await pressButton('Try again');
     expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
   });
 });

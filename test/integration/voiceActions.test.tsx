@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 
 import { settleApp } from './support/advanceTime';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 const TAG_LABEL = 'Two words about where you are';
@@ -14,11 +15,6 @@ async function requestLayWrapper(services: FakeServices) {
 
 function startFromVoiceRequest(services: FakeServices) {
   services.voiceAssistant.requestLayWrapper();
-}
-
-async function pressButton(user, name: string) {
-  await user.press(screen.getByRole('button', { name }));
-  await settleApp();
 }
 
 describe('"Lay a wrapper"', () => {
@@ -37,9 +33,9 @@ describe('"Lay a wrapper"', () => {
   });
 
   test('has the current week behind the form on a cold start', async () => {
-    const { user } = await renderApp({ journal: {}, configureServices: startFromVoiceRequest });
+    await renderApp({ journal: {}, configureServices: startFromVoiceRequest });
 
-    await pressButton(user, 'Cancel');
+    await pressButton('Cancel');
 
     expect(screen.queryByLabelText(TAG_LABEL)).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
@@ -63,10 +59,10 @@ describe('"Lay a wrapper"', () => {
   });
 
   test('opens the form when onboarding completes', async () => {
-    const { user } = await renderApp({ configureServices: startFromVoiceRequest });
+    await renderApp({ configureServices: startFromVoiceRequest });
 
     for (const buttonName of ['Next', 'Next', 'Start']) {
-      await pressButton(user, buttonName);
+      await pressButton(buttonName);
     }
 
     expect(screen.getByLabelText(TAG_LABEL)).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { settleApp } from './support/advanceTime';
+import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 const TODAY = '2027-01-13';
@@ -18,11 +19,6 @@ const getTagField = () => screen.getByPlaceholderText('like “sunny porch”');
 const getSaveButton = () => screen.getByRole('button', { name: 'Lay' });
 const enterTag = tag => fireEvent.changeText(getTagField(), tag);
 const getStoredWrappers = services => JSON.parse(services.storage.entries.get('wrappers'));
-
-async function pressSave(user) {
-  await user.press(getSaveButton());
-  await settleApp();
-}
 
 describe('validation', () => {
   test('acceptance check 3: three words disable Lay and show the hint', async () => {
@@ -62,16 +58,16 @@ describe('saving', () => {
     await user.press(screen.getByRole('radio', { name: 'Bear' }));
     await user.press(screen.getByRole('radio', { name: 'Lime' }));
     await enterTag('  Cafe\u0301\u00a0 noir ');
-    await pressSave(user);
+    await pressButton('Lay');
     expect(getStoredWrappers(services)).toMatchObject([
       { shape: 'bear', flavour: 'lime', tag: 'Café noir', day: TODAY, part: 'morning' },
     ]);
   });
 
   test('Lay plays a light haptic and a paper sound', async () => {
-    const { user, services } = await openForm();
+    const { services } = await openForm();
     await enterTag('rainy bus');
-    await pressSave(user);
+    await pressButton('Lay');
     expect(services.haptics.playedHaptics).toEqual(['light']);
     expect(services.sounds.playedSounds).toEqual(['crinkle']);
   });
@@ -89,29 +85,29 @@ describe('saving', () => {
   });
 
   test('a form opened before midnight saves to the new day', async () => {
-    const { user, services, passMinutes } = await openForm({ now: `${TODAY}T23:59` });
+    const { services, passMinutes } = await openForm({ now: `${TODAY}T23:59` });
     await enterTag('late film');
     await passMinutes(2);
-    await pressSave(user);
+    await pressButton('Lay');
     expect(getStoredWrappers(services)).toMatchObject([{ tag: 'late film', day: '2027-01-14' }]);
   });
 
   test('a failed save shows a message and keeps the input', async () => {
-    const { user, services } = await openForm();
+    const { services } = await openForm();
     await enterTag('rainy bus');
     services.storage.setRejectWrites(true);
-    await pressSave(user);
+    await pressButton('Lay');
     expect(screen.getByText("Couldn't save; try again")).toBeOnTheScreen();
     expect(getTagField()).toHaveDisplayValue('rainy bus');
   });
 
   test('a retry after a failed save stores one wrapper and removes the message', async () => {
-    const { user, services } = await openForm();
+    const { services } = await openForm();
     await enterTag('rainy bus');
     services.storage.setRejectWrites(true);
-    await pressSave(user);
+    await pressButton('Lay');
     services.storage.setRejectWrites(false);
-    await pressSave(user);
+    await pressButton('Lay');
     expect(getStoredWrappers(services)).toHaveLength(1);
     expect(screen.queryByText("Couldn't save; try again")).not.toBeOnTheScreen();
   });
@@ -137,7 +133,7 @@ describe('history', () => {
   test('repeating the last sweet takes three presses', async () => {
     const { user, services } = await openForm({ journal });
     await user.press(screen.getByRole('button', { name: 'rainy bus' }));
-    await pressSave(user);
+    await pressButton('Lay');
     expect(getStoredWrappers(services).at(-1)).toMatchObject({
       day: TODAY,
       tag: 'rainy bus',

@@ -1,8 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
 import { TEN_WRAPPERS } from '@test/fixtures/weekWrappers';
 
-import { settleApp } from './advanceTime';
+import { pressButton } from './pressControl';
 import { renderApp } from './renderApp';
 
 /** Opens the pack of January 11 to 17, which by default holds `TEN_WRAPPERS`, a week later. */
@@ -13,12 +11,7 @@ export async function openPackDetail(options: Parameters<typeof renderApp>[0] = 
     ...options,
   });
 
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await settleApp();
-  }
-
   await pressButton('Drawer');
   await pressButton(/^11 – 17 Jan/);
-  return { ...app, pressButton };
+  return app;
 }

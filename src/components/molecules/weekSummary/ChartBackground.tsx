@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
+import { getScallopedCirclePath } from '@components/atoms/artwork/getScallopedCirclePath';
 import type { DaySummary } from '@domain/weekSummary';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { PAPER_COLORS } from '@styles/artworkColors';
@@ -14,10 +15,7 @@ const INNER_RADIUS = 124;
 const CENTER_RADIUS = 40;
 const RIM_DOT_RADII = [137, 147, 157];
 
-const RIM_PATH = Array.from({ length: SCALLOP_COUNT + 1 }, (_, index) => {
-  const { x, y } = getPolarPoint((index + 0.5) / SCALLOP_COUNT, RIM_RADIUS);
-  return index === 0 ? `M${x} ${y}` : `A18 18 0 0 1 ${x} ${y}`;
-}).join('');
+const RIM_PATH = getScallopedCirclePath(RIM_RADIUS, SCALLOP_COUNT);
 
 interface ChartBackgroundProps {
   days: readonly DaySummary[];
