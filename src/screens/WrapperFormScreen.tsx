@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@components/atoms/AppButton';
 import { ButtonRow } from '@components/atoms/ButtonRow';
@@ -42,6 +42,9 @@ export function WrapperFormScreen({ navigation, route }: ScreenProps<'WrapperFor
     const result = await createWrapper(validInput);
     if (result.ok) {
       playFeedback('wrapperCreated');
+      AccessibilityInfo.announceForAccessibility(
+        t('wrapperForm.created', { tag: result.value.tag })
+      );
       navigation.popTo('CurrentWeek', { createdWrapperId: result.value.id });
     } else {
       showFailure(result.reason);

@@ -7,8 +7,9 @@ import { ButtonRow } from '@components/atoms/ButtonRow';
 import { InlineMessage } from '@components/atoms/InlineMessage';
 import { ModalPortal } from '@components/templates/ModalHost';
 import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useAppTheme } from '@hooks/useAppTheme';
 import { useIsContentLocked } from '@hooks/useIsContentLocked';
-import { layoutStyles } from '@styles/layout';
+import { createTopEdgeFade, layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
 export interface AppDialogProps {
@@ -32,6 +33,7 @@ export function AppDialog({
   onDismiss,
   children,
 }: PropsWithChildren<AppDialogProps>): ReactElement {
+  const { colors } = useAppTheme();
   // A dialog that opens under the lock would take Android's back button before the lock does.
   const isContentLocked = useIsContentLocked();
   useAnnouncement(isVisible ? title : null);
@@ -56,7 +58,7 @@ export function AppDialog({
             )}
             {children}
           </ScrollView>
-          <View style={styles.footer}>
+          <View style={[styles.footer, createTopEdgeFade(colors.elevation.level3)]}>
             {typeof errorMessage === 'string' && <InlineMessage message={errorMessage} />}
             <ButtonRow>{actions}</ButtonRow>
           </View>
@@ -69,6 +71,11 @@ export function AppDialog({
 const styles = StyleSheet.create({
   dialog: { maxHeight: '94%', marginHorizontal: SCREEN_MARGIN, marginVertical: 0 },
   scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.xxl },
-  footer: { gap: SPACING.md, padding: SPACING.xl },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.md,
+    marginHorizontal: SPACING.xl,
+    marginBottom: SPACING.xl,
+    paddingTop: SPACING.sm,
+  },
 });

@@ -2,6 +2,7 @@ export const packList = {
   title: 'Drawer',
   searchLabel: 'Search packs',
   searchPlaceholder: 'Word, flavour, shape or month',
+  focusSearch: 'Search',
   clearSearch: 'Clear search',
   resultCount: '{{matchCount}} of {{packCountText}}',
   packSummary: '{{wrapperCountText}} · mostly {{flavour, lowercase}}',

@@ -2,6 +2,7 @@ export const wrapperForm = {
   createTitle: 'Lay a wrapper',
   editTitle: 'Edit wrapper',
   createAction: 'Lay',
+  created: 'Laid “{{tag}}” on today',
   previewLabel: 'Preview: {{wrapperName}}',
   emptyTagPreview: 'two words',
   shapeLabel: 'Shape',

@@ -1,4 +1,5 @@
-import type { Browser, Page } from '@playwright/test';
+import { type Browser, expect, type Page } from '@playwright/test';
+import { findLayoutProblems } from '@test/e2e/support/findLayoutProblems';
 import { type AppDriver, launchApp, type LaunchOptions } from '@test/e2e/support/launchApp';
 
 import type { Variant } from './variants';
@@ -76,6 +77,7 @@ export async function captureState(
     await expandToFullHeight(page, variant);
   }
   const image = state.isAnimating ? await page.screenshot() : await takeStableScreenshot(page);
+  expect.soft(await findLayoutProblems(page), variant.name).toEqual([]);
   app.assertNoProblems();
   await page.close();
   return image;

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputInstance } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { AppIconButton } from '@components/atoms/AppIconButton';
@@ -19,9 +19,13 @@ export function PackSearchBar({ query, onChange, onFocus }: PackSearchBarProps):
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
+  const inputRef = useRef<TextInputInstance>(null);
 
   return (
     <Searchbar
+      ref={inputRef}
+      onIconPress={() => inputRef.current?.focus()}
+      searchAccessibilityLabel={t('packList.focusSearch')}
       value={query}
       onChangeText={onChange}
       onFocus={onFocus}
