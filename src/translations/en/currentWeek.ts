@@ -1,11 +1,11 @@
 export const currentWeek = {
   caption: '{{range}} · $t(common.wrapperCount, {"count": {{count}} })',
   currentPartBadge: 'now',
-  otherDaysLabel: 'The rest of the week',
+  otherDaysLabel: 'Rest of the week',
   emptyTitle: 'No wrappers yet this week.',
   emptyBody: 'After your next sweet, lay its wrapper here.',
   packedTitle: 'This week is tied and in your drawer.',
-  packedBody: 'Anything you lay today joins the pack.',
+  packedBody: 'Anything else today joins it.',
   futureDayMessage: "That day hasn't come yet",
   toolbar: {
     WeekSummary: 'Platter',
@@ -26,8 +26,9 @@ export const currentWeek = {
   },
   list: {
     details: '{{wrapperName}} · {{time}}',
-    editableHint: 'Swipe left to delete',
-    readOnlyHint: 'This day is sealed',
+    todayCaption: 'Swipe left to delete',
+    readOnlyCaption: '{{date}} · sealed',
+    futureCaption: '{{date}} · still to come',
     dismiss: 'Gather the pile',
     editLabel: 'Edit {{tag}}',
     optionsLabel: 'Move or delete {{tag}}',

@@ -6,16 +6,13 @@ import { settleApp } from './advanceTime';
 /** Fields of a gesture event, such as `translationY` or `absoluteX`. Omitted fields have defaults. */
 type GestureEvent = Record<string, number>;
 
-async function fireDiscreteGesture(testId: string, event: GestureEvent = {}) {
+export async function fireLongPress(testId: string, event: GestureEvent = {}) {
   const gesture = createGestureController(testId);
   await act(() => gesture.begin(event));
   await act(() => gesture.activate(event));
   await act(() => gesture.end(event));
   await settleApp();
 }
-
-export const fireTap = fireDiscreteGesture;
-export const fireLongPress = fireDiscreteGesture;
 
 /** Starts a pan and keeps the finger down, for a test that acts in the middle of a drag. */
 export async function startPan(testId: string, startEvent: GestureEvent = {}) {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import type { WeekSections } from '@domain/weekSections';
+import { useAppTheme } from '@hooks/useAppTheme';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useIsShortScreen } from '@hooks/useIsShortScreen';
 import type { Day } from '@schemas/calendar';
@@ -25,6 +26,7 @@ export function CurrentWeekHeader({
   onPack,
 }: CurrentWeekHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   const count = sections.wrapperCount;
@@ -34,7 +36,8 @@ export function CurrentWeekHeader({
   );
 
   return (
-    <View style={styles.header}>
+    // The shadow fades the content that scrolls under the header.
+    <View style={[styles.header, { boxShadow: `0 2px 4px 2px ${colors.background}` }]}>
       <AppText
         variant='labelMedium'
         color='onSurfaceVariant'
@@ -63,7 +66,6 @@ const styles = StyleSheet.create({
     zIndex: 1,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
   },
   besideThread: { marginRight: SPACING.xxl },
   titleRow: { justifyContent: 'space-between' },

@@ -14,6 +14,8 @@ import { formatDay } from '@translations/dateFormats';
 
 export const TILE_PADDING_TOP = SPACING.xl;
 
+const MARK_SIZE = 36;
+
 interface DayGroupTileProps {
   tableDay: TableDay;
   /** The height kept free for the wrappers that the parent draws above the tile. */
@@ -37,9 +39,14 @@ export function DayGroupTile({ tableDay, artworkSize, onExpand }: DayGroupTilePr
   const content = (
     <>
       <View style={[layoutStyles.centered, { height: artworkSize }]}>
-        {!hasWrappers && <DayStatusMark tableDay={tableDay} size={artworkSize} />}
+        {!hasWrappers && <DayStatusMark tableDay={tableDay} />}
       </View>
-      <AppText variant='labelMedium' color='onSurfaceVariant' isCentered>
+      <AppText
+        variant='labelMedium'
+        color='onSurfaceVariant'
+        isCentered
+        maxFontSizeMultiplier={1.75}
+      >
         {caption}
       </AppText>
       {tableDay.isReadOnly && (
@@ -72,11 +79,11 @@ export function DayGroupTile({ tableDay, artworkSize, onExpand }: DayGroupTilePr
 }
 
 /** A pack, the ring of a bare day, or else the date of a day before the first use or to come. */
-function DayStatusMark({ tableDay, size }: { tableDay: TableDay; size: number }): ReactElement {
+function DayStatusMark({ tableDay }: { tableDay: TableDay }): ReactElement {
   const { colors } = useAppTheme();
 
   if (tableDay.isPacked) {
-    return <PackArtwork flavour={null} size={size} />;
+    return <PackArtwork flavour={null} size={MARK_SIZE} />;
   }
   if (tableDay.isEmpty) {
     return <View style={[styles.emptyMark, { borderColor: colors.outline }]} />;
@@ -100,8 +107,8 @@ const styles = StyleSheet.create({
   futureTile: { borderStyle: 'dashed' },
   pressed: { opacity: 0.7 },
   emptyMark: {
-    width: 32,
-    height: 32,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     borderRadius: RADIUS.full,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -40,7 +40,7 @@ export function EmptyWeekMessage({ isPacked }: { isPacked: boolean }): ReactElem
       <AppText variant='titleMedium' isCentered>
         {t(isPacked ? 'currentWeek.packedTitle' : 'currentWeek.emptyTitle')}
       </AppText>
-      <AppText variant='bodyMedium' color='onSurfaceVariant' isCentered>
+      <AppText variant='bodyMedium' color='onSurfaceVariant' isCentered maxFontSizeMultiplier={1.6}>
         {t(isPacked ? 'currentWeek.packedBody' : 'currentWeek.emptyBody')}
       </AppText>
     </View>

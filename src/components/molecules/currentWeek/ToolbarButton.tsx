@@ -50,5 +50,5 @@ export function ToolbarButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.md },
-  content: { alignItems: 'center', gap: 2, paddingVertical: SPACING.xs },
+  content: { alignItems: 'center', gap: 2, padding: SPACING.xs },
 });

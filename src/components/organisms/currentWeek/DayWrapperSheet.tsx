@@ -1,21 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppIconButton } from '@components/atoms/AppIconButton';
-import { AppText } from '@components/atoms/AppText';
-import { ReadOnlyBadge } from '@components/atoms/artwork/ReadOnlyBadge';
-import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
+import { DaySheetHeader } from '@components/molecules/currentWeek/DaySheetHeader';
 import { ToastOutlet } from '@components/molecules/ToastOutlet';
 import type { TableDay } from '@domain/weekSections';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
-import { ICON_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@styles/spacing';
-import { BAR_MAX_FONT_SCALE } from '@styles/typography';
+import { RADIUS, SPACING } from '@styles/spacing';
 import { formatDay } from '@translations/dateFormats';
 
 import { DayWrapperList } from './DayWrapperList';
@@ -37,15 +33,14 @@ export function DayWrapperSheet({
   onDismiss,
 }: DayWrapperSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { colors } = useAppTheme();
+  const maxHeight = useWindowDimensions().height - insets.top - SPACING.xxxl;
   // A visible modal takes Android's back button, also from a screen that is pushed above it.
   const isFocused = useIsFocused();
-  const { day, isToday = false, isReadOnly = false } = tableDay ?? {};
-  const title = day && (isToday ? t('common.today') : formatDay(day, 'weekdayDayMonth'));
-  const headerColor = isReadOnly ? colors.surfaceDisabled : colors.primaryContainer;
-  const textColor = isReadOnly ? 'onSurface' : 'onPrimaryContainer';
-  useAnnouncement(isVisible && title ? title : null);
+  const title =
+    tableDay && !tableDay.isToday ? formatDay(tableDay.day, 'weekday') : t('common.today');
+  useAnnouncement(isVisible ? title : null);
 
   return (
     <Modal
@@ -53,71 +48,39 @@ export function DayWrapperSheet({
       onDismiss={onDismiss}
       overlayAccessibilityLabel={t('currentWeek.list.dismiss')}
       style={styles.modal}
-      contentContainerStyle={styles.container}
     >
-      <View
-        role='dialog'
-        aria-label={title}
-        style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
-      >
-        <View style={[layoutStyles.row, styles.header, { backgroundColor: headerColor }]}>
-          {isReadOnly && <ReadOnlyBadge size={ICON_SIZE.lg + SPACING.xs} />}
-          <View style={layoutStyles.fill}>
-            <AppText
-              role='heading'
-              variant='titleLarge'
-              color={textColor}
-              maxFontSizeMultiplier={1.2}
+      {tableDay && (
+        <View
+          role='dialog'
+          aria-label={title}
+          style={[
+            styles.sheet,
+            { maxHeight, backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          ]}
+        >
+          <DaySheetHeader title={title} tableDay={tableDay} onClose={onDismiss} />
+          <View style={layoutStyles.shrink}>
+            <ScrollView
+              contentContainerStyle={tableDay.isReadOnly ? styles.list : styles.editableList}
             >
-              {title}
-            </AppText>
-            <AppText
-              variant='bodySmall'
-              color={textColor}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
-              {t(isReadOnly ? 'currentWeek.list.readOnlyHint' : 'currentWeek.list.editableHint')}
-            </AppText>
+              <DayWrapperList tableDay={tableDay} />
+            </ScrollView>
+            {isVisible && <ToastOutlet />}
           </View>
-          <AppIconButton
-            icon='close'
-            color={textColor}
-            accessibilityLabel={t('common.close')}
-            onPress={onDismiss}
-          />
         </View>
-        <View style={styles.edge}>
-          <ScallopedEdge color={headerColor} />
-        </View>
-        <View style={layoutStyles.shrink}>
-          <ScrollView contentContainerStyle={isReadOnly ? styles.list : styles.editableList}>
-            {tableDay && <DayWrapperList tableDay={tableDay} />}
-          </ScrollView>
-          {isVisible && <ToastOutlet />}
-        </View>
-      </View>
+      )}
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { maxHeight: '94%' },
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  header: {
-    gap: SPACING.md,
-    paddingLeft: SCREEN_MARGIN,
-    paddingRight: SPACING.sm,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
-  // The rows scroll under the scallops.
-  edge: { zIndex: 1, height: 0 },
   list: { paddingVertical: SPACING.md },
   editableList: { paddingTop: SPACING.md, paddingBottom: TOAST_CLEARANCE },
 });

@@ -6,7 +6,6 @@ import Svg, { Line } from 'react-native-svg';
 
 import { AppIcon } from '@components/atoms/AppIcon';
 import { AppText } from '@components/atoms/AppText';
-import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
 import { EmptyWeekMessage } from '@components/molecules/currentWeek/EmptyWeekMessage';
 import { HeaderParticles } from '@components/molecules/currentWeek/HeaderParticles';
@@ -58,7 +57,7 @@ export function TodayGroup({ tableDay, isWeekEmpty, isWeekPacked }: TodayGroupPr
           </AppText>
           {tableDay.isPacked && !isWeekPacked && (
             <View accessible role='img' aria-label={t('currentWeek.day.packed')}>
-              <PackArtwork flavour={null} size={ICON_SIZE.lg} />
+              <AppIcon name='gift-outline' size={ICON_SIZE.md} color='onPrimaryContainer' />
             </View>
           )}
           {!isLargeText && <HeaderParticles />}

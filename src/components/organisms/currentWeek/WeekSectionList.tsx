@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
 });

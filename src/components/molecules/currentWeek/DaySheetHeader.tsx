@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIconButton } from '@components/atoms/AppIconButton';
+import { AppText } from '@components/atoms/AppText';
+import { ReadOnlyBadge } from '@components/atoms/artwork/ReadOnlyBadge';
+import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
+import type { TableDay } from '@domain/weekSections';
+import { useAppTheme } from '@hooks/useAppTheme';
+import { layoutStyles } from '@styles/layout';
+import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
+import { BAR_MAX_FONT_SCALE } from '@styles/typography';
+import { formatDay } from '@translations/dateFormats';
+
+const BADGE_SIZE = 32;
+
+interface DaySheetHeaderProps {
+  title: string;
+  tableDay: TableDay;
+  onClose: () => void;
+}
+
+export function DaySheetHeader({ title, tableDay, onClose }: DaySheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { day, isToday, isReadOnly } = tableDay;
+  const backgroundColor = isReadOnly ? colors.surfaceDisabled : colors.primaryContainer;
+  const textColor = isReadOnly ? 'onSurface' : 'onPrimaryContainer';
+  const dateCaption = t(
+    isReadOnly ? 'currentWeek.list.readOnlyCaption' : 'currentWeek.list.futureCaption',
+    { date: formatDay(day, 'dayMonth') }
+  );
+
+  return (
+    <>
+      <View style={[layoutStyles.row, styles.header, { backgroundColor }]}>
+        {isReadOnly && <ReadOnlyBadge size={BADGE_SIZE} />}
+        <View style={layoutStyles.fill}>
+          <AppText
+            role='heading'
+            variant='titleLarge'
+            color={textColor}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </AppText>
+          <AppText variant='bodySmall' color={textColor} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {isToday ? t('currentWeek.list.todayCaption') : dateCaption}
+          </AppText>
+        </View>
+        <AppIconButton
+          icon='close'
+          color={textColor}
+          accessibilityLabel={t('common.close')}
+          onPress={onClose}
+        />
+      </View>
+      <View style={styles.edge}>
+        <ScallopedEdge color={backgroundColor} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.md,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  // It takes no height, so the rows scroll under the scallops.
+  edge: { zIndex: 1, height: 0 },
+});
