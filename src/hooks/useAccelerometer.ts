@@ -3,15 +3,18 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { Acceleration } from '@services/accelerometer';
 
+import { useIsContentLocked } from './useIsContentLocked';
 import { useServices } from './useServices';
 
-/** Calls `onAcceleration` while the screen has the focus and the app is in the foreground. */
+/** Calls `onAcceleration` while the screen is focused, unlocked and in the foreground. */
 export function useAccelerometer(
   onAcceleration: (acceleration: Acceleration) => void,
   isEnabled = true
 ): void {
   const { accelerometer, appLifecycle } = useServices();
   const navigation = useNavigation();
+  const isContentLocked = useIsContentLocked();
+  const isAllowed = isEnabled && !isContentLocked;
   const handleAcceleration = useEffectEvent(onAcceleration);
 
   // Listeners instead of state: a covered screen is frozen and does not render.
@@ -20,7 +23,7 @@ export function useAccelerometer(
 
     function updateSensor(): void {
       stopSensor?.();
-      const shouldRun = isEnabled && navigation.isFocused() && appLifecycle.getState() === 'active';
+      const shouldRun = isAllowed && navigation.isFocused() && appLifecycle.getState() === 'active';
       stopSensor = shouldRun ? accelerometer.subscribe(handleAcceleration) : undefined;
     }
 
@@ -34,5 +37,5 @@ export function useAccelerometer(
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
       stopSensor?.();
     };
-  }, [accelerometer, appLifecycle, isEnabled, navigation]);
+  }, [accelerometer, appLifecycle, isAllowed, navigation]);
 }

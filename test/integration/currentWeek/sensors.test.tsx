@@ -106,3 +106,14 @@ test('the sensor runs only while the table has the focus', async () => {
   await user.press(getButton('Cancel'));
   expect(services.accelerometer.getListenerCount()).toBeGreaterThan(0);
 });
+
+test('the sensor does not run under the lock', async () => {
+  const { services } = await renderApp({
+    journal: { ...journal, settings: { lockOn: true } },
+    configureServices: ({ authenticator }) => {
+      authenticator.result = 'cancelled';
+    },
+  });
+
+  expect(services.accelerometer.getListenerCount()).toBe(0);
+});
