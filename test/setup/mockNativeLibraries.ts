@@ -4,8 +4,8 @@ import { View } from 'react-native';
 // React Native's mock of View lacks this method of a native view.
 View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 0, height: 0 });
 
-// The library's mock installs a requestAnimationFrame that fires every millisecond. Fake timers
-// have one that fires every 16, which makes long animations that much faster to run.
+// The library's mock installs a requestAnimationFrame that renders a frame every millisecond.
+// With React Native's polyfill an animation ends at once; Playwright tests the frames between.
 jest.mock('react-native-worklets', () => {
   const { requestAnimationFrame } = globalThis;
   const worklets = jest.requireActual('react-native-worklets/src/mock');
