@@ -134,6 +134,7 @@ export function createDebugServices(services: Services, simulators: Simulators):
     clock: {
       getLocalDateTime: (timestamp = getDebugTimestamp()) =>
         services.clock.getLocalDateTime(timestamp),
+      getMonotonicTime: () => services.clock.getMonotonicTime(),
       uses24HourFormat: () => services.clock.uses24HourFormat(),
     },
     imageSharing: wrapImageSharing(services.imageSharing),

@@ -1,16 +1,17 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { MILLISECONDS_PER_MINUTE } from '@schemas/calendar';
+
 import type { DebugController } from '../debug/createDebugController';
 import { useDebugSettings } from '../debug/debugSettings';
 import { DebugButton } from './DebugButton';
 import { DebugSection } from './DebugSection';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = 60 * MILLISECONDS_PER_MINUTE;
 const DAY_MS = 24 * HOUR_MS;
 const CLOCK_STEPS = [
   { label: '−1 day', durationMs: -DAY_MS },
-  { label: '+4 minutes', durationMs: 4 * MINUTE_MS },
+  { label: '+4 minutes', durationMs: 4 * MILLISECONDS_PER_MINUTE },
   { label: '+1 hour', durationMs: HOUR_MS },
   { label: '+1 day', durationMs: DAY_MS },
   { label: '+1 week', durationMs: 7 * DAY_MS },

@@ -44,6 +44,11 @@ export function listDays({ startDay, endDay }: DayRange): Day[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(startDay, index));
 }
 
+/** True if `range` is 1 to 7 days long. */
+export function isValidWeekRange({ startDay, endDay }: DayRange): boolean {
+  return startDay <= endDay && endDay < addDays(startDay, DAYS_PER_WEEK);
+}
+
 export function isDayInRange(day: Day, range: DayRange): boolean {
   return range.startDay <= day && day <= range.endDay;
 }

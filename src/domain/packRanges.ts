@@ -40,3 +40,9 @@ export function splitByPacks(range: DayRange, packs: readonly Pack[]): DayRun<Pa
   const overlappingPacks = getOverlappingPacks(packs, range);
   return splitIntoRuns(range, day => findCoveringPack(overlappingPacks, day));
 }
+
+/** The range of the pack that covers the last day of `range` once `range` is packed. */
+export function getResultingPackRange(range: DayRange, packs: readonly Pack[]): DayRange {
+  const lastRun = splitByPacks(range, packs).at(-1);
+  return lastRun?.match ? getPackRange(lastRun.match) : (lastRun?.range ?? range);
+}

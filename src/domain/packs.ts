@@ -11,6 +11,11 @@ import { getWrappersInRange, getWrappersOutsideRange } from './wrappers';
 /** Supplies the fields of a new pack that depend on the environment. */
 export type CreatePackIdentity = () => Pick<Pack, 'id' | 'tiedAt'>;
 
+/** Newest first, which is the order of `Journal.packs`. */
+export function sortPacks(packs: readonly Pack[]): Pack[] {
+  return [...packs].sort((first, second) => compareAscending(second.weekStart, first.weekStart));
+}
+
 /** Adds or replaces a pack, so that it holds exactly `wrappers`, and computes its summary. */
 export function putPack(
   journal: Journal,
@@ -21,10 +26,10 @@ export function putPack(
   const summary = computePackSummary(wrappers, range, journal.firstUseDay);
   return {
     ...journal,
-    packs: [
+    packs: sortPacks([
       { id, weekStart, weekEnd, tiedAt, summary },
       ...journal.packs.filter(pack => pack.id !== id),
-    ].sort((first, second) => compareAscending(second.weekStart, first.weekStart)),
+    ]),
     archivedWrappers: {
       ...journal.archivedWrappers,
       [id]: wrappers.map(wrapper => ({ ...wrapper, packId: id })),

@@ -1,11 +1,9 @@
-import type { LocalDateTime } from '@schemas/calendar';
+import { type LocalDateTime, MILLISECONDS_PER_MINUTE } from '@schemas/calendar';
 import type { CravingPause, EndedPauseOutcome, PauseMinutes } from '@schemas/cravingPause';
 import type { Journal } from '@schemas/journal';
 
 import { getDayPart } from './dayParts';
 import { getYear, toInstant } from './days';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export function buildPause(id: string, minutes: PauseMinutes, now: LocalDateTime): CravingPause {
   return {

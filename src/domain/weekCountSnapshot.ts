@@ -1,16 +1,35 @@
-import type { Day, DayRange } from '@schemas/calendar';
+import type { Day, DayRange, Weekday } from '@schemas/calendar';
 import type { VoiceActions } from '@services/voiceAssistant';
 import type { WeekCountSnapshot } from '@services/weekCountPublisher';
 
-import { isDayInRange } from './days';
+import { getWeekRange, isDayInRange } from './days';
 import { getOverlappingPacks } from './packRanges';
-import type { WrapperHistory } from './wrapperHistory';
+import { countWrappersInRange, type WrapperHistory } from './wrapperHistory';
 
 interface SnapshotInput {
   weekCounts: readonly (DayRange & { count: number })[];
   isLocked: boolean;
   lockedLine: string;
   formatCountLine(count: number): string;
+}
+
+/** The current week, then each later week that has wrappers. Packed wrappers count. */
+export function getWeekCounts(
+  history: WrapperHistory,
+  currentWeek: DayRange,
+  clearingDay: Weekday
+): (DayRange & { count: number })[] {
+  const laterDays = [
+    ...history.wrappers.map(wrapper => wrapper.day),
+    ...history.packs.flatMap(pack => [pack.weekStart, pack.weekEnd]),
+  ].filter(day => day > currentWeek.endDay);
+  const weeks = [currentWeek];
+  for (const day of laterDays.sort()) {
+    if (weeks.every(week => week.endDay < day)) weeks.push(getWeekRange(day, clearingDay));
+  }
+  return weeks
+    .map(week => ({ ...week, count: countWrappersInRange(history, week) }))
+    .filter((week, index) => index === 0 || week.count > 0);
 }
 
 export function createWeekCountSnapshot({

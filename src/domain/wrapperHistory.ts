@@ -13,6 +13,10 @@ export function getAllWrappers(history: Omit<WrapperHistory, 'packs'>): Wrapper[
   return history.wrappers.concat(...Object.values(history.archivedWrappers));
 }
 
+export function countAllWrappers({ wrappers, archivedWrappers }: WrapperHistory): number {
+  return Object.values(archivedWrappers).reduce((sum, { length }) => sum + length, wrappers.length);
+}
+
 /** Returns the packed and unpacked wrappers dated in `range`. */
 export function getAllWrappersInRange(history: WrapperHistory, range: DayRange): Wrapper[] {
   const packedWrappers = getOverlappingPacks(history.packs, range).flatMap(

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
 
-import { getMinutesUntilNextBoundary } from '@domain/dayParts';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_HOUR } from '@schemas/calendar';
 
 import { useJournalStore } from './useJournalStore';
 import { useServices } from './useServices';
 
-const MINUTE_MS = 60_000;
-
-/** Keeps the store's `now` current: on foreground, at midnight and at each day part boundary. */
+/** Keeps the store's `now` current: on foreground, and every full hour, when a day or part begins. */
 export function useClockRefresh(): void {
   const { appLifecycle, clock } = useServices();
   const refreshNow = useJournalStore(state => state.refreshNow);
@@ -17,9 +15,11 @@ export function useClockRefresh(): void {
 
     function scheduleRefresh(): void {
       const { minuteOfDay, timestamp } = clock.getLocalDateTime();
-      // Wakes every full hour, because a daylight saving change can move the boundary.
-      const minuteCount = getMinutesUntilNextBoundary(minuteOfDay) % 60 || 60;
-      timer = setTimeout(refreshAndReschedule, minuteCount * MINUTE_MS - (timestamp % MINUTE_MS));
+      const minuteCount = MINUTES_PER_HOUR - (minuteOfDay % MINUTES_PER_HOUR);
+      timer = setTimeout(
+        refreshAndReschedule,
+        minuteCount * MILLISECONDS_PER_MINUTE - (timestamp % MILLISECONDS_PER_MINUTE)
+      );
     }
 
     function refreshAndReschedule(): void {

@@ -4,6 +4,7 @@ import type { Day } from '@schemas/calendar';
 import { selectCurrentWeekSummary, selectIsPackDamaged } from '@store/selectors';
 
 import { useJournalStore } from './useJournalStore';
+import { useToday } from './useToday';
 
 interface CurrentWeekSummary {
   summary: WeekSummary;
@@ -16,7 +17,7 @@ export function useCurrentWeekSummary(): CurrentWeekSummary {
   const summary = useJournalStore(selectCurrentWeekSummary);
   return {
     summary,
-    today: useJournalStore(state => state.now.day),
+    today: useToday(),
     hasDamagedPack: useJournalStore(state =>
       getOverlappingPacks(state.packs, summary.range).some(({ id }) =>
         selectIsPackDamaged(state, id)

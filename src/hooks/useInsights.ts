@@ -4,6 +4,7 @@ import {
   selectAllTimeFavourites,
   selectDamagedHistory,
   selectPauseInsights,
+  selectWrapperCount,
 } from '@store/selectors';
 
 import { useJournalStore } from './useJournalStore';
@@ -29,12 +30,7 @@ export function useInsights(): Insights {
   const pauses = useJournalStore(state =>
     state.isHistoryLoaded ? selectPauseInsights(state) : null
   );
-  const wrapperCount = useJournalStore(state =>
-    Object.values(state.archivedWrappers).reduce(
-      (count, wrappers) => count + wrappers.length,
-      state.wrappers.length
-    )
-  );
+  const wrapperCount = useJournalStore(selectWrapperCount);
   const { packIds, pauseYears } = useJournalStore(selectDamagedHistory);
   const { topShape: shape, topFlavour: flavour } = topValues ?? {};
 

@@ -10,6 +10,7 @@ import {
 } from 'react-native-reanimated';
 
 import { getRemainingMilliseconds } from '@domain/pauses';
+import { MILLISECONDS_PER_MINUTE } from '@schemas/calendar';
 import type { CravingPause } from '@schemas/cravingPause';
 
 import { useAppLifecycleState } from './useAppLifecycleState';
@@ -17,7 +18,6 @@ import { useReducedMotion } from './useReducedMotion';
 import { useServices } from './useServices';
 
 const SECOND_MS = 1000;
-const MINUTE_MS = 60_000;
 
 function useInitialRemainingMs(pause: CravingPause): number {
   const { clock } = useServices();
@@ -76,7 +76,7 @@ export function useIsPauseExpired(pause: CravingPause): boolean {
 /** The remaining fraction of `pause`, from 1 to 0. It is animated on the UI thread. */
 export function useRemainingFraction(pause: CravingPause): SharedValue<number> {
   const isMotionReduced = useReducedMotion();
-  const durationMs = pause.minutes * MINUTE_MS;
+  const durationMs = pause.minutes * MILLISECONDS_PER_MINUTE;
   const fraction = useSharedValue(useInitialRemainingMs(pause) / durationMs);
 
   useCountdownTick(pause, remainingMs => {

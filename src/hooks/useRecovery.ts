@@ -8,7 +8,7 @@ import { useJournalStoreApi } from './useJournalStore';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
-type RawCopyResult = 'saved' | 'cancelled' | 'failed';
+type RawCopyResult = 'saved' | 'partlySaved' | 'cancelled' | 'failed';
 
 interface Recovery {
   /** Resolves to true when the journal has opened. */
@@ -54,7 +54,10 @@ export function useRecovery(): Recovery {
     const fileName = `crinkle-raw-data-${clock.getLocalDateTime().day}.json`;
     const isSaved =
       entries.ok && (await writeVerifiedFile(directory, fileName, JSON.stringify(entries.value)));
-    return isSaved ? 'saved' : 'failed';
+    if (!isSaved) {
+      return 'failed';
+    }
+    return Object.values(entries.value).includes(null) ? 'partlySaved' : 'saved';
   }
 
   return { retryLoading, verifyOwner, saveRawCopy: () => writeRawCopy().catch(() => 'failed') };

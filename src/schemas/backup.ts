@@ -23,8 +23,17 @@ export const backupSchema = backupHeaderSchema.extend({
   firstUseDay: daySchema,
   settings: settingsSchema,
   restoredRanges: z.array(dayRangeSchema),
-  wrappers: z.array(wrapperSchema.extend({ tag: tagSchema })),
-  packs: z.array(packSchema.extend({ wrapperIds: z.array(wrapperSchema.shape.id) })),
+  wrappers: z.array(
+    // Years 1000 to 2999 and 32 bits keep a derived week range or `order` valid in storage.
+    wrapperSchema.extend({ tag: tagSchema, day: daySchema.regex(/^[12]/), order: z.int32() })
+  ),
+  packs: z.array(
+    packSchema.extend({
+      // The id is a property name of `archivedWrappers`.
+      id: packSchema.shape.id.refine(id => !(id in Object.prototype)),
+      wrapperIds: z.array(wrapperSchema.shape.id),
+    })
+  ),
   pauses: z.array(cravingPauseSchema),
   vows: z.array(vowSchema.extend({ text: vowInputSchema })),
   charms: z.array(charmSchema),

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
 export const DAY_PARTS = ['morning', 'noon', 'evening'] as const;
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
@@ -26,4 +30,9 @@ export interface LocalDateTime {
   day: Day;
   /** Minutes since local midnight, from 0 to 1439. */
   minuteOfDay: number;
+}
+
+/** Converts a value of `timeOfDaySchema` to minutes since midnight. */
+export function parseTimeOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }

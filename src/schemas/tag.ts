@@ -5,7 +5,8 @@ import { flavourSchema, shapeSchema } from './wrapper';
 const MAX_WORD_LENGTH = 12;
 const MAX_TAG_LENGTH = 24;
 const WHITESPACE_PATTERN = /[\s\u0085]+/g;
-const WORD_PATTERN = /^(?:[\p{L}\p{Nd}]\p{M}*)+$/u;
+/** Combining marks add no length, so their limit bounds the stored size of a tag. */
+const WORD_PATTERN = /^(?:[\p{L}\p{Nd}]\p{M}{0,8})+$/u;
 
 export type TagError = 'wordCount' | 'invalidCharacter' | 'wordTooLong' | 'tagTooLong';
 

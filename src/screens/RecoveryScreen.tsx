@@ -32,7 +32,7 @@ export function RecoveryScreen({ cause }: RecoveryScreenProps): ReactElement {
   const { runAction: handleSaveCopy } = useAsyncAction(async () => {
     const result = await saveRawCopy();
     if (result !== 'cancelled') {
-      showToast({ message: t(result === 'saved' ? 'startup.copySaved' : 'startup.copyFailed') });
+      showToast({ message: t(`startup.copyResult.${result}`) });
     }
   });
 

@@ -32,9 +32,12 @@ export function createTransactionalStorage(storage: KeyValueStorage): Transactio
   let keys = new Set<string>();
   /** Changes that are committed and may not have reached their keys. */
   let record: StorageChanges | null = null;
+  /** False after a failed `open`: storage may then hold a record that `record` does not. */
+  let isRecordKnown = true;
 
   function adoptRecord(changes: StorageChanges): void {
     record = changes;
+    isRecordKnown = true;
     for (const [key, value] of Object.entries(changes)) {
       if (value === null) keys.delete(key);
       else keys.add(key);
@@ -53,7 +56,10 @@ export function createTransactionalStorage(storage: KeyValueStorage): Transactio
       await storage.setItem(PENDING_TRANSACTION_KEY, JSON.stringify(changes));
     } catch (error) {
       // iOS caches a rejected write, so overwrite it. That write is cached too if it rejects.
-      await storage.setItem(PENDING_TRANSACTION_KEY, JSON.stringify(record ?? {})).catch(() => {});
+      if (isRecordKnown) {
+        const recordText = JSON.stringify(record ?? {});
+        await storage.setItem(PENDING_TRANSACTION_KEY, recordText).catch(() => {});
+      }
       throw error;
     }
     adoptRecord(changes);
@@ -74,6 +80,7 @@ export function createTransactionalStorage(storage: KeyValueStorage): Transactio
 
   return {
     async open() {
+      isRecordKnown = false;
       keys = new Set(await storage.getAllKeys());
       if (keys.delete(PENDING_TRANSACTION_KEY)) {
         adoptRecord(
@@ -81,6 +88,7 @@ export function createTransactionalStorage(storage: KeyValueStorage): Transactio
         );
       } else {
         record = null;
+        isRecordKnown = true;
       }
     },
 

@@ -32,8 +32,16 @@ export function getUnreadHistoryKeys({ getState, transactionalStorage }: StoreCo
   ].filter(key => !isKeyLoaded(state, key) && !state.damagedKeys.includes(key));
 }
 
+/** True if `values` hold an archive whose length differs from the count of its pack. */
+function hasCountMismatch({ packs }: JournalState, values: HistoryValues): boolean {
+  return Object.entries(values.archivedWrappers ?? {}).some(
+    ([packId, wrappers]) => packs.find(({ id }) => id === packId)?.summary.count !== wrappers.length
+  );
+}
+
 export async function readHistory(context: StoreContext, key: string): Promise<HistoryRead> {
-  return { key, values: await readHistoryKey(context.transactionalStorage, key).catch(() => null) };
+  const values = await readHistoryKey(context.transactionalStorage, key).catch(() => null);
+  return { key, values: values && !hasCountMismatch(context.getState(), values) ? values : null };
 }
 
 function mergeArchives<Archives extends object>(

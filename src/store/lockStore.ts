@@ -19,6 +19,11 @@ export interface LockStore {
   recordSystemSheet: () => void;
 }
 
+interface ClockReading {
+  wallTime: number;
+  monotonicTime: number;
+}
+
 interface LockDependencies extends Pick<Services, 'appLifecycle' | 'authenticator' | 'clock'> {
   promptMessage: string;
   isLockOn: () => boolean;
@@ -36,16 +41,24 @@ export function createLockStore({
   let isAuthenticating = false;
   /** The prompt opens by itself once per launch or return. After that the user asks for it. */
   let isPromptDue = true;
-  let sheetTimestamp: number | null = null;
+  let sheetTime: ClockReading | null = null;
   /** Android's passcode prompt can succeed before the app is active again. */
-  let backgroundUnlockTimestamp: number | null = null;
+  let backgroundUnlockTime: ClockReading | null = null;
 
-  const getTimestamp = (): number => clock.getLocalDateTime().timestamp;
+  function readClocks(): ClockReading {
+    return {
+      wallTime: clock.getLocalDateTime().timestamp,
+      monotonicTime: clock.getMonotonicTime(),
+    };
+  }
 
-  function isInGracePeriod(startTimestamp: number | null): boolean {
-    if (startTimestamp === null) return false;
-    const elapsedMs = getTimestamp() - startTimestamp;
-    return elapsedMs >= 0 && elapsedMs <= GRACE_PERIOD_MS;
+  /** Both clocks must agree: the wall clock can be set back, and the monotonic one stops in sleep. */
+  function isInGracePeriod(start: ClockReading | null): boolean {
+    if (start === null) return false;
+    const now = readClocks();
+    return [now.wallTime - start.wallTime, now.monotonicTime - start.monotonicTime].every(
+      elapsedMs => elapsedMs >= 0 && elapsedMs <= GRACE_PERIOD_MS
+    );
   }
 
   return createStore<LockStore>((setState, getState) => {
@@ -62,7 +75,7 @@ export function createLockStore({
       }
       if (result === 'noPasscode') onPasscodeRemoved();
       const isInBackground = appLifecycle.getState() === 'background';
-      backgroundUnlockTimestamp = isInBackground ? getTimestamp() : null;
+      backgroundUnlockTime = isInBackground ? readClocks() : null;
       setState({ status: isInBackground ? 'suspended' : 'unlocked' });
     }
 
@@ -75,8 +88,8 @@ export function createLockStore({
 
     function handleForeground(): void {
       if (getState().status === 'suspended') {
-        const isExempt = [sheetTimestamp, backgroundUnlockTimestamp].some(isInGracePeriod);
-        backgroundUnlockTimestamp = null;
+        const isExempt = [sheetTime, backgroundUnlockTime].some(isInGracePeriod);
+        backgroundUnlockTime = null;
         setState({ status: isExempt ? 'unlocked' : 'locked' });
         isPromptDue = true;
       }
@@ -92,7 +105,7 @@ export function createLockStore({
         if (state === 'active') handleForeground();
       },
       recordSystemSheet() {
-        sheetTimestamp = getTimestamp();
+        sheetTime = readClocks();
       },
     };
   });

@@ -2,12 +2,13 @@ import { createSelector } from 'reselect';
 
 import { getWeekRange } from '@domain/days';
 import { getPauseInsights } from '@domain/insights';
-import { getPackRange, splitByPacks } from '@domain/packRanges';
+import { getPackRange, getResultingPackRange } from '@domain/packRanges';
 import { getEndedPauses } from '@domain/pauses';
+import { getWeekCounts } from '@domain/weekCountSnapshot';
 import { getWeekSections } from '@domain/weekSections';
 import { computeWeekSummary, getFavourites } from '@domain/weekSummary';
 import {
-  countWrappersInRange,
+  countAllWrappers,
   getAllWrappers,
   getAllWrappersInRange,
   getRecentWrappers,
@@ -65,22 +66,9 @@ export const selectCurrentWeekSummary = createSelector(
     computeWeekSummary(getAllWrappersInRange(history, range), range, firstUseDay, today)
 );
 
-/** The current week, then each later week that has wrappers. Packed wrappers count. */
 export const selectWeekCounts = createSelector(
   [selectWrapperHistory, selectCurrentWeekRange, selectClearingDay],
-  (history, currentWeek, clearingDay): (DayRange & { count: number })[] => {
-    const laterDays = [
-      ...history.wrappers.map(wrapper => wrapper.day),
-      ...history.packs.flatMap(pack => [pack.weekStart, pack.weekEnd]),
-    ].filter(day => day > currentWeek.endDay);
-    const weeks = [currentWeek];
-    for (const day of laterDays.sort()) {
-      if (weeks.every(week => week.endDay < day)) weeks.push(getWeekRange(day, clearingDay));
-    }
-    return weeks
-      .map(week => ({ ...week, count: countWrappersInRange(history, week) }))
-      .filter((week, index) => index === 0 || week.count > 0);
-  }
+  getWeekCounts
 );
 
 /** The summary of the pack that `createPack(range)` resolves to. It can be shorter than `range`. */
@@ -92,10 +80,7 @@ export const selectPackPreview = createSelector(
     (_state: JournalState, range: DayRange) => range.endDay,
   ],
   (history, firstUseDay, startDay, endDay) => {
-    const lastRun = splitByPacks({ startDay, endDay }, history.packs).at(-1);
-    const range = lastRun?.match
-      ? getPackRange(lastRun.match)
-      : (lastRun?.range ?? { startDay, endDay });
+    const range = getResultingPackRange({ startDay, endDay }, history.packs);
     return computeWeekSummary(getAllWrappersInRange(history, range), range, firstUseDay);
   }
 );
@@ -136,6 +121,9 @@ export const selectAllTimeFavourites = createSelector(
   [selectField('wrappers'), selectField('archivedWrappers')],
   (wrappers, archivedWrappers) => getFavourites(getAllWrappers({ wrappers, archivedWrappers }))
 );
+
+/** Covers all data once `isHistoryLoaded` is true. */
+export const selectWrapperCount = createSelector([selectWrapperHistory], countAllWrappers);
 
 /** Covers all data once `isHistoryLoaded` is true. */
 export const selectPauseInsights = createSelector(

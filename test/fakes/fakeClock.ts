@@ -23,6 +23,7 @@ export function createFakeClock(localTime = '2027-01-11T09:30', timeZone = 'UTC'
   let format = createFormat(timeZone);
   let uses24HourFormat = true;
   let timestamp = 0;
+  let monotonicTime = 0;
   let lastTimerTime = getFakeTimerTime();
 
   function getTimestamp() {
@@ -52,10 +53,12 @@ export function createFakeClock(localTime = '2027-01-11T09:30', timeZone = 'UTC'
         minuteOfDay: wallTime.getUTCHours() * 60 + wallTime.getUTCMinutes(),
       };
     },
+    getMonotonicTime: () => monotonicTime,
     uses24HourFormat: () => uses24HourFormat,
     setLocalTime,
     advanceMinutes(minutes) {
       timestamp = getTimestamp() + minutes * 60_000;
+      monotonicTime += minutes * 60_000;
     },
     setTimeZone(newTimeZone) {
       format = createFormat(newTimeZone);

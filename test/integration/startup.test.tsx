@@ -37,6 +37,15 @@ describe('a damaged launch key', () => {
     expect(JSON.parse(text)).toEqual(Object.fromEntries(services.storage.entries));
   });
 
+  test('a raw copy that lacks an unreadable key says so', async () => {
+    await renderApp({
+      journal,
+      configureServices: ({ storage }) => storage.setUnreadableKeys(['wrappers']),
+    });
+    await pressButton('Save a copy');
+    expect(screen.getByText(/lacks the part that couldn't be read/)).toBeOnTheScreen();
+  });
+
   test('starting over erases nothing before the confirmation', async () => {
     const { services } = await renderApp(damagedOptions);
     await pressButton('Start over');

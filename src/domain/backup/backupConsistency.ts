@@ -1,10 +1,8 @@
 import type { Backup, BackupError } from '@schemas/backup';
 import type { DayRange } from '@schemas/calendar';
 
-import { compareAscending, isDayInRange } from '../days';
+import { compareAscending, isDayInRange, isValidWeekRange } from '../days';
 import { getPackRange } from '../packRanges';
-
-const MAX_RANGE_SPAN_MS = 6 * 24 * 60 * 60 * 1000;
 
 type ConsistencyCheck = (backup: Backup) => BackupError | null;
 
@@ -40,10 +38,7 @@ const findDuplicateEntry: ConsistencyCheck = ({ wrappers, packs, pauses, vows, c
     vows.map(({ date }) => date)
   );
 
-/** A range is 1 to 7 days long. */
-function isRangeInvalid({ startDay, endDay }: DayRange): boolean {
-  return endDay < startDay || Date.parse(endDay) - Date.parse(startDay) > MAX_RANGE_SPAN_MS;
-}
+const isRangeInvalid = (range: DayRange): boolean => !isValidWeekRange(range);
 
 const findInvalidRange: ConsistencyCheck = ({ packs, restoredRanges, pauses }) =>
   findEntryError('invalidRange', 'packs', packs.map(getPackRange), isRangeInvalid) ??

@@ -1,4 +1,10 @@
-import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, type EntryCounts } from '@schemas/backup';
+import {
+  type Backup,
+  BACKUP_COLLECTIONS,
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  type EntryCounts,
+} from '@schemas/backup';
 import type { Day, DayRange } from '@schemas/calendar';
 import type { CravingPause } from '@schemas/cravingPause';
 import type { Journal } from '@schemas/journal';
@@ -41,13 +47,19 @@ export function buildBackup(journal: Journal, savedDay: Day): Backup {
   };
 }
 
-/** Counts the entries of `backup`, less the number that `baseline` has. */
-export function countEntries(backup: Backup, baseline?: EntryCounts): EntryCounts {
+export function countEntries({ wrappers, packs, pauses, vows, charms }: Backup): EntryCounts {
   return {
-    wrappers: backup.wrappers.length - (baseline?.wrappers ?? 0),
-    packs: backup.packs.length - (baseline?.packs ?? 0),
-    pauses: backup.pauses.length - (baseline?.pauses ?? 0),
-    vows: backup.vows.length - (baseline?.vows ?? 0),
-    charms: backup.charms.length - (baseline?.charms ?? 0),
+    wrappers: wrappers.length,
+    packs: packs.length,
+    pauses: pauses.length,
+    vows: vows.length,
+    charms: charms.length,
   };
+}
+
+export function subtractCounts(counts: EntryCounts, previousCounts: EntryCounts): EntryCounts {
+  const differences = { ...counts };
+  for (const collection of BACKUP_COLLECTIONS)
+    differences[collection] -= previousCounts[collection];
+  return differences;
 }

@@ -3,9 +3,9 @@ import type { Journal } from '@schemas/journal';
 import type { Pack } from '@schemas/pack';
 import type { Wrapper } from '@schemas/wrapper';
 
-import { compareAscending, isDayInRange } from '../days';
+import { isDayInRange } from '../days';
 import { getOverlappingPacks, getPackRange, splitByPacks } from '../packRanges';
-import { type CreatePackIdentity, putPack } from '../packs';
+import { type CreatePackIdentity, putPack, sortPacks } from '../packs';
 import { getWrappersInRange } from '../wrappers';
 import type { PackContent } from './backupBatches';
 
@@ -26,9 +26,7 @@ function addPacks(journal: Journal, contents: readonly PackContent[]): Journal {
   if (contents.length === 0) return journal;
   return {
     ...journal,
-    packs: [...journal.packs, ...contents.map(({ pack }) => pack)].sort((first, second) =>
-      compareAscending(second.weekStart, first.weekStart)
-    ),
+    packs: sortPacks([...journal.packs, ...contents.map(({ pack }) => pack)]),
     archivedWrappers: {
       ...journal.archivedWrappers,
       ...Object.fromEntries(contents.map(({ pack, wrappers }) => [pack.id, wrappers])),

@@ -20,10 +20,14 @@ function createRejection(cause: BackupError['cause']): BackupParseResult {
   return { ok: false, error: { cause } };
 }
 
+const TEXT_RULE_CAUSES: Partial<Record<PropertyKey, BackupError['cause']>> = {
+  tag: 'invalidTag',
+  text: 'vowTooLong',
+};
+
 function toBackupError({ code, path }: z.core.$ZodIssue): BackupError {
-  // Only tags and vows have custom checks.
-  const textCause = path[0] === 'vows' ? 'vowTooLong' : 'invalidTag';
-  return { cause: code === 'custom' ? textCause : 'invalidValue', path: z.core.toDotPath(path) };
+  const ruleCause = code === 'custom' ? TEXT_RULE_CAUSES[path.at(-1) ?? ''] : undefined;
+  return { cause: ruleCause ?? 'invalidValue', path: z.core.toDotPath(path) };
 }
 
 function validateBackup(json: unknown): BackupParseResult {

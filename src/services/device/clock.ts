@@ -1,8 +1,8 @@
 import { getCalendars } from 'expo-localization';
 
-import type { Clock } from '../clock';
+import { MINUTES_PER_HOUR } from '@schemas/calendar';
 
-const MINUTES_PER_HOUR = 60;
+import type { Clock } from '../clock';
 
 function createFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
   // Hermes on iOS can reject the device's own zone, such as Asia/Kolkata, until a formatter
@@ -43,9 +43,11 @@ export function createDeviceClock(): Clock {
       return {
         timestamp,
         day: `${year}-${month}-${day}`,
-        minuteOfDay: Number(hour) * MINUTES_PER_HOUR + Number(minute),
+        // Hermes on Android can write the hour after midnight as 24.
+        minuteOfDay: (Number(hour) % 24) * MINUTES_PER_HOUR + Number(minute),
       };
     },
+    getMonotonicTime: () => performance.now(),
     uses24HourFormat: () => getCalendars()[0].uses24hourClock ?? false,
   };
 }

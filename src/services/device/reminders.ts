@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { MINUTES_PER_HOUR, parseTimeOfDay } from '@schemas/calendar';
+
 import type { PermissionStatus, Reminders } from '../reminders';
 
 /** Scheduling under the same identifier replaces the earlier request. */
@@ -28,6 +30,7 @@ function toPermissionStatus({
 export function createDeviceReminders(): Reminders {
   return {
     async schedule(weekday, time, text) {
+      const minuteOfDay = parseTimeOfDay(time);
       await createAndroidChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: NOTIFICATION_ID,
@@ -37,8 +40,8 @@ export function createDeviceReminders(): Reminders {
           channelId: CHANNEL_ID,
           // expo-notifications numbers weekdays from 1 (Sunday) to 7 (Saturday).
           weekday: weekday + 1,
-          hour: Number(time.slice(0, 2)),
-          minute: Number(time.slice(3)),
+          hour: Math.floor(minuteOfDay / MINUTES_PER_HOUR),
+          minute: minuteOfDay % MINUTES_PER_HOUR,
         },
       });
     },

@@ -1,5 +1,10 @@
 import { splitIntoBatches } from '@domain/backup/backupBatches';
-import { buildBackup, countEntries, type SkippedHistory } from '@domain/backup/buildBackup';
+import {
+  buildBackup,
+  countEntries,
+  type SkippedHistory,
+  subtractCounts,
+} from '@domain/backup/buildBackup';
 import {
   getPauseYears,
   getUnmergedHistory,
@@ -85,7 +90,7 @@ export function createBackupSlice(context: StoreContext): BackupSlice {
           onProgress?.((batchIndex + 1) / batches.length);
         }
         return createSuccess({
-          addedCounts: countEntries(buildCurrentBackup(), previousCounts),
+          addedCounts: subtractCounts(countEntries(buildCurrentBackup()), previousCounts),
           skipped: getUnmergedHistory(getState(), mergeContext),
         });
       }),

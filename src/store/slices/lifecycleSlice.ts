@@ -51,6 +51,7 @@ export function createLifecycleSlice(context: StoreContext): LifecycleSlice {
     } catch {
       // Once its record is written the erase is committed: the next commit or launch finishes it.
       if (status === 'ready' && !hasStoredJournal(context)) resetToEmptyJournal();
+      if (status === 'damaged') await loadJournal();
       return createFailure('saveFailed');
     }
     resetToEmptyJournal();

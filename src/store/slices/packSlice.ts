@@ -1,4 +1,4 @@
-import { addDays, getWeekRange } from '@domain/days';
+import { getWeekRange, isValidWeekRange } from '@domain/days';
 import { findCoveringPack, getOverlappingPacks } from '@domain/packRanges';
 import { packRange, removePack, unpackWrappers } from '@domain/packs';
 import { getWrappersInRange } from '@domain/wrappers';
@@ -11,6 +11,7 @@ import { commitJournal } from '../commitJournal';
 import { loadPackArchives } from '../historyKeys';
 import { getPackIdentityFactory } from '../reconcileJournal';
 import { runAction } from '../runAction';
+import { selectPack } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
 export interface PackSlice {
@@ -26,17 +27,12 @@ export interface PackSlice {
 
 function isPackableRange(range: DayRange, today: Day): boolean {
   return (
-    dayRangeSchema.safeParse(range).success &&
-    range.startDay <= range.endDay &&
-    range.endDay <= addDays(range.startDay, 6) &&
-    range.endDay <= today
+    dayRangeSchema.safeParse(range).success && isValidWeekRange(range) && range.endDay <= today
   );
 }
 
 export function createPackSlice(context: StoreContext): PackSlice {
   const { getState, setState, queue } = context;
-  const findPack = (packId: string): Pack | undefined =>
-    getState().packs.find(pack => pack.id === packId);
 
   return {
     createPack: range =>
@@ -54,7 +50,7 @@ export function createPackSlice(context: StoreContext): PackSlice {
 
     restorePackWrappers: packId =>
       runAction(context, ['restorePackWrappers', packId], async () => {
-        const pack = findPack(packId);
+        const pack = selectPack(getState(), packId);
         if (!pack) return createFailure('notFound');
         await loadPackArchives(context, [pack]);
         const state = getState();
@@ -67,7 +63,7 @@ export function createPackSlice(context: StoreContext): PackSlice {
 
     deletePack: packId =>
       runAction(context, ['deletePack', packId], async () => {
-        if (!findPack(packId)) return createFailure('notFound');
+        if (!selectPack(getState(), packId)) return createFailure('notFound');
         await commitJournal(context, removePack(getState(), packId));
         const archiveKey = getWrapperArchiveKey(packId);
         setState({ damagedKeys: getState().damagedKeys.filter(key => key !== archiveKey) });
@@ -76,7 +72,7 @@ export function createPackSlice(context: StoreContext): PackSlice {
 
     loadPackWrappers: packId =>
       queue.enqueue(async () => {
-        const pack = findPack(packId);
+        const pack = selectPack(getState(), packId);
         if (pack) await loadPackArchives(context, [pack]);
       }),
 

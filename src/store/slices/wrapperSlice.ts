@@ -51,9 +51,13 @@ export function createWrapperSlice(context: StoreContext): WrapperSlice {
       runAction(context, ['createWrapper', input], async () => {
         const parsed = wrapperInputSchema.safeParse(input);
         if (!parsed.success) return createFailure('invalidInput');
-        const { wrappers, now } = getState();
+        const { wrappers, firstUseDay, now } = getState();
         const wrapper = buildWrapper(idGenerator.createId(), parsed.data, now, wrappers);
-        await commitJournal(context, { wrappers: [...wrappers, wrapper] });
+        await commitJournal(context, {
+          wrappers: [...wrappers, wrapper],
+          // The clock may have been ahead during onboarding.
+          firstUseDay: now.day < firstUseDay ? now.day : firstUseDay,
+        });
         return createSuccess(wrapper);
       }),
 

@@ -47,7 +47,7 @@ export const backup = {
     partlyRestoredTitle: 'Restored, with gaps',
     addedHeading: 'Added to your journal',
     unchangedTitle: 'Nothing was missing',
-    unchangedMessage: 'Your journal already has everything in this backup.',
+    unchangedMessage: 'This backup has nothing new to add.',
     skippedHeading: "These couldn't be read on this phone, so they were left as they are:",
     skippedPackAdvice:
       "To use the backup's copy of a pack, delete yours from the drawer and restore again.",

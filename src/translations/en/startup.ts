@@ -9,12 +9,15 @@ export const startup = {
   },
   retryFailed: "It still won't open. You can save a copy to keep it safe.",
   saveCopy: 'Save a copy',
-  copySaved: 'A copy is saved. Anyone who has the file can read it.',
-  copyFailed: "Couldn't save a copy; try again",
+  copyResult: {
+    saved: 'A copy is saved. Anyone who has the file can read it.',
+    partlySaved: "A copy is saved, but it lacks the part that couldn't be read.",
+    failed: "Couldn't save a copy; try again",
+  },
   startOver: 'Start over',
   startOverTitle: 'Start over?',
   startOverMessage:
-    "This erases the whole journal from this phone and can't be undone. Save a copy first if you may want it later.",
+    "This erases the whole journal from this phone and can't be undone. A saved copy keeps what could be read, but only a backup can be restored.",
   startOverConfirm: 'Erase it',
   crashTitle: 'Something got crumpled',
   crashBody: "This screen couldn't be shown. Your journal is safe on this phone.",

@@ -125,3 +125,14 @@ describe('readBackupFile', () => {
     expect(await readBackupFile(file)).toEqual({ ok: false, error: { cause: 'unreadableFile' } });
   });
 });
+
+test.each([
+  ['wrappers', { order: Number.MAX_SAFE_INTEGER }, 'wrappers[0].order'],
+  ['wrappers', { day: '0000-01-01' }, 'wrappers[0].day'],
+  ['packs', { id: 'constructor' }, 'packs[0].id'],
+] as const)('%s with %j, which storage could not hold, are refused', (collection, fields, path) => {
+  expect(parseBackup(setFields(collection, 0, fields))).toEqual({
+    ok: false,
+    error: { cause: 'invalidValue', path },
+  });
+});

@@ -1,4 +1,5 @@
-import { parseTimeOfDay, shiftHour, shiftMinute } from '@domain/timeOfDay';
+import { shiftHour, shiftMinute } from '@domain/timeOfDay';
+import { parseTimeOfDay } from '@schemas/calendar';
 
 test('parseTimeOfDay returns the minutes since midnight', () => {
   expect(parseTimeOfDay('07:05')).toBe(425);

@@ -65,3 +65,7 @@ describe('wrapperInputSchema', () => {
     expect(error?.issues).toMatchObject([{ path: ['tag'], message: 'wordCount' }]);
   });
 });
+
+test('getTagError rejects a letter with more than 8 combining marks', () => {
+  expect(getTagError(`x${'\u0334'.repeat(9)} bus`)).toBe('invalidCharacter');
+});

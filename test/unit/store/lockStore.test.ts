@@ -181,3 +181,15 @@ describe('when the prompt itself backgrounds the app', () => {
     expect(store.getState().status).toBe('locked');
   });
 });
+
+test('setting the clock back does not reopen an expired grace period', async () => {
+  const { store, clock, enterStates } = await createUnlockedLock();
+  store.getState().recordSystemSheet();
+  await enterStates('background');
+  clock.advanceMinutes(300);
+  clock.setLocalTime('2027-01-13T10:00');
+
+  await enterStates('active');
+
+  expect(store.getState().status).toBe('locked');
+});

@@ -197,3 +197,9 @@ describe('deleteCurrentWeekWrappers', () => {
     expect(getValue(await state.deleteCurrentWeekWrappers())).toBe(2);
   });
 });
+
+test('createWrapper lowers a firstUseDay that is after today', async () => {
+  const harness = await launchJournal({ firstUseDay: '2028-01-11' });
+  await harness.state.createWrapper(WRAPPER_INPUT);
+  expect(harness.state.firstUseDay).toBe('2027-01-11');
+});

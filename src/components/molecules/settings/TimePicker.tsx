@@ -4,7 +4,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import { RadioOption } from '@components/atoms/RadioOption';
-import { MINUTES_PER_HOUR, shiftHour, shiftMinute } from '@domain/timeOfDay';
+import { shiftHour, shiftMinute } from '@domain/timeOfDay';
+import { MINUTES_PER_HOUR } from '@schemas/calendar';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@styles/spacing';

@@ -5,13 +5,12 @@ import { SwitchListRow } from '@components/molecules/ListRow';
 import { PickerListRow } from '@components/molecules/settings/PickerListRow';
 import { TimePicker } from '@components/molecules/settings/TimePicker';
 import { WeekdayListRow } from '@components/molecules/settings/WeekdayListRow';
-import { parseTimeOfDay } from '@domain/timeOfDay';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useIs24HourFormat } from '@hooks/useIs24HourFormat';
 import { useReminder } from '@hooks/useReminder';
 import { useSetting } from '@hooks/useSetting';
 import { useToast } from '@hooks/useToast';
-import type { Weekday } from '@schemas/calendar';
+import { parseTimeOfDay, type Weekday } from '@schemas/calendar';
 import { formatTimeOfDay, formatWeekday } from '@translations/dateFormats';
 
 import { NotificationPermissionHint } from './NotificationPermissionHint';
