@@ -8,6 +8,8 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   // expo-sensors' pedometer and expo-audio's recorder
   'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.RECORD_AUDIO',
+  // expo-audio would use it to turn on the speakerphone, also during a call
+  'android.permission.MODIFY_AUDIO_SETTINGS',
   // Firebase messaging and the install referrer, which expo-notifications links
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',

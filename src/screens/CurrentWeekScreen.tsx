@@ -61,6 +61,7 @@ export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWee
       >
         <ScreenTemplate
           isScrollable={false}
+          avoidsKeyboard={false}
           isCovered={isExpanded}
           header={
             <CurrentWeekHeader

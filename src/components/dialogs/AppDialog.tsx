@@ -69,7 +69,13 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '94%', marginHorizontal: SCREEN_MARGIN, marginVertical: 0 },
+  // On iOS, Paper gives `flexShrink` to the dialog's outer view and `maxHeight` to its inner one.
+  dialog: {
+    flexShrink: 1,
+    maxHeight: '100%',
+    marginHorizontal: SCREEN_MARGIN,
+    marginVertical: SPACING.lg,
+  },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.md },
   footer: {

@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
-import { useAppTheme } from '@hooks/useAppTheme';
+import { ArtworkBackdrop } from '@components/atoms/ArtworkBackdrop';
 import { layoutStyles } from '@styles/layout';
-import { RADIUS, SPACING } from '@styles/spacing';
+import { SPACING } from '@styles/spacing';
 
 /** The size at which artwork fits the message's round backdrop. */
 export const MESSAGE_ARTWORK_SIZE = 96;
@@ -22,20 +22,11 @@ export function IllustratedMessage({
   body,
   children,
 }: PropsWithChildren<IllustratedMessageProps>): ReactElement {
-  const { colors } = useAppTheme();
   const backdropSize = Math.min(useWindowDimensions().height * 0.22, 168);
 
   return (
     <View style={[layoutStyles.centered, styles.message]}>
-      <View
-        style={[
-          layoutStyles.centered,
-          styles.backdrop,
-          { width: backdropSize, height: backdropSize, backgroundColor: colors.surfaceVariant },
-        ]}
-      >
-        {artwork}
-      </View>
+      <ArtworkBackdrop size={backdropSize}>{artwork}</ArtworkBackdrop>
       <AppText role='heading' variant='headlineSmall' isCentered>
         {title}
       </AppText>
@@ -49,6 +40,5 @@ export function IllustratedMessage({
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1, gap: SPACING.sm, paddingVertical: SPACING.lg },
-  backdrop: { borderRadius: RADIUS.full, marginBottom: SPACING.md },
   body: { maxWidth: 320, marginBottom: SPACING.sm },
 });

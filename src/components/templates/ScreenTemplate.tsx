@@ -25,6 +25,8 @@ interface ScreenTemplateProps {
   isScrollable?: boolean;
   /** True under a sheet, which then shows the toasts and holds the screen reader's focus. */
   isCovered?: boolean;
+  /** False on a screen without a field, which shows while the keyboard of another one closes. */
+  avoidsKeyboard?: boolean;
   scrollViewProps?: ScrollViewProps & { ref?: Ref<ScrollViewInstance> };
 }
 
@@ -35,6 +37,7 @@ export function ScreenTemplate({
   bottomBar,
   isScrollable = true,
   isCovered = false,
+  avoidsKeyboard = true,
   scrollViewProps,
   children,
 }: PropsWithChildren<ScreenTemplateProps>): ReactElement {
@@ -44,6 +47,7 @@ export function ScreenTemplate({
   return (
     <KeyboardAvoidingView
       aria-hidden={isCovered}
+      enabled={avoidsKeyboard}
       behavior='padding'
       // The open keyboard covers the bottom inset.
       keyboardVerticalOffset={-insets.bottom}

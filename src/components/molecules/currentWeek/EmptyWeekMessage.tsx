@@ -3,29 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
+import { ArtworkBackdrop } from '@components/atoms/ArtworkBackdrop';
 import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
-import { useAppTheme } from '@hooks/useAppTheme';
 import { useIsShortScreen } from '@hooks/useIsShortScreen';
 import { layoutStyles } from '@styles/layout';
-import { RADIUS, SPACING } from '@styles/spacing';
+import { SPACING } from '@styles/spacing';
 
 /** Replaces today's rows while the week has no wrapper, or all of them are in a pack. */
 export function EmptyWeekMessage({ isPacked }: { isPacked: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const backdropSize = useIsShortScreen() ? 76 : 116;
   const artworkSize = backdropSize * 0.72;
 
   return (
     <View style={[layoutStyles.centered, styles.message]}>
-      <View
-        style={[
-          layoutStyles.centered,
-          styles.backdrop,
-          { width: backdropSize, height: backdropSize, backgroundColor: colors.surfaceVariant },
-        ]}
-      >
+      <ArtworkBackdrop size={backdropSize}>
         {isPacked ? (
           <PackArtwork flavour={null} size={artworkSize} />
         ) : (
@@ -36,7 +29,7 @@ export function EmptyWeekMessage({ isPacked }: { isPacked: boolean }): ReactElem
             rotationDegrees={-14}
           />
         )}
-      </View>
+      </ArtworkBackdrop>
       <AppText variant='titleMedium' isCentered>
         {t(isPacked ? 'currentWeek.packedTitle' : 'currentWeek.emptyTitle')}
       </AppText>
@@ -49,5 +42,4 @@ export function EmptyWeekMessage({ isPacked }: { isPacked: boolean }): ReactElem
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.xxl },
-  backdrop: { borderRadius: RADIUS.full, marginBottom: SPACING.sm },
 });

@@ -34,18 +34,20 @@ export function OnboardingPanel({
   useAnnouncement(isActive ? title : null);
 
   return (
-    <ScrollView aria-hidden={!isActive} style={{ width }} contentContainerStyle={styles.content}>
-      <TopicScene />
-      <View style={[styles.text, !isShortScreen && styles.tallScreenText]}>
-        <AppText role='heading' variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}>
-          {title}
-        </AppText>
-        <AppText variant={isShortScreen ? 'bodyMedium' : 'bodyLarge'} color='onSurfaceVariant'>
-          {t(`onboarding.${topic}.body`)}
-        </AppText>
-      </View>
-      {children}
-    </ScrollView>
+    <View aria-hidden={!isActive} collapsable={false} style={{ width }}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <TopicScene />
+        <View style={[styles.text, !isShortScreen && styles.tallScreenText]}>
+          <AppText role='heading' variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}>
+            {title}
+          </AppText>
+          <AppText variant={isShortScreen ? 'bodyMedium' : 'bodyLarge'} color='onSurfaceVariant'>
+            {t(`onboarding.${topic}.body`)}
+          </AppText>
+        </View>
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 

@@ -51,7 +51,7 @@ export function PackCard({ summary, hasTags, width, ref }: PackCardProps): React
       style={{ width, height: CARD_GRID.height * scale, backgroundColor: colors.background }}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <PackCardBackground scale={scale} />
+        <PackCardBackground />
         <View style={[styles.band, { top: 12 * scale }]}>
           <ArtworkText variant='labelMedium' color='onPrimary' fontSize={12 * scale}>
             {t(isFullWeek ? 'packDetail.card.eyebrow' : 'packDetail.card.shortRangeEyebrow')}

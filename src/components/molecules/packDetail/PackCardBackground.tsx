@@ -13,14 +13,14 @@ const STRIPE_OFFSETS = Array.from({ length: 10 }, (_, index) => (2 * index + 1) 
 const HEADER_PATH = `M0 0v64${'a12 10 0 0 0 24 0'.repeat(CARD_GRID.width / STRIPE_WIDTH)}V0z`;
 
 /** A gingham pattern below a scalloped header. */
-export function PackCardBackground({ scale }: { scale: number }): ReactElement {
+export function PackCardBackground(): ReactElement {
   const { colors } = useAppTheme();
   const { width, height } = CARD_GRID;
 
   return (
     <Svg
-      width={width * scale}
-      height={height * scale}
+      width='100%'
+      height='100%'
       viewBox={`0 0 ${width} ${height}`}
       preserveAspectRatio='none'
       style={StyleSheet.absoluteFill}

@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@components/atoms/AppText';
 import { FlavourSwatch } from '@components/atoms/artwork/FlavourSwatch';
-import { RadioOption } from '@components/atoms/RadioOption';
 import { SectionLabel } from '@components/atoms/SectionLabel';
-import { SelectionRing } from '@components/atoms/SelectionRing';
+import { SwatchOption } from '@components/molecules/SwatchOption';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useIsShortScreen } from '@hooks/useIsShortScreen';
 import { FLAVOURS, type Flavour } from '@schemas/wrapper';
-import { layoutStyles } from '@styles/layout';
-import { RADIUS, SPACING } from '@styles/spacing';
+import { SPACING } from '@styles/spacing';
 
 interface FlavourPickerProps {
   selectedFlavour: Flavour;
@@ -27,27 +24,17 @@ export function FlavourPicker({ selectedFlavour, onSelect }: FlavourPickerProps)
     <View style={styles.section}>
       <SectionLabel text={t('wrapperForm.flavourLabel')} />
       <View role='radiogroup' aria-label={t('wrapperForm.flavourLabel')} style={styles.group}>
-        {FLAVOURS.map(flavour => {
-          const isSelected = flavour === selectedFlavour;
-          return (
-            <RadioOption
-              key={flavour}
-              accessibilityLabel={t(`common.flavour.${flavour}`)}
-              isSelected={isSelected}
-              onSelect={() => onSelect(flavour)}
-              style={[styles.option, { width: isLargeText ? '50%' : '25%' }]}
-            >
-              <View style={layoutStyles.centered}>
-                <SelectionRing isSelected={isSelected}>
-                  <FlavourSwatch flavour={flavour} size={isShortScreen ? 28 : 44} />
-                </SelectionRing>
-                <AppText variant='labelSmall' color={isSelected ? 'primary' : 'onSurfaceVariant'}>
-                  {t(`common.flavour.${flavour}`)}
-                </AppText>
-              </View>
-            </RadioOption>
-          );
-        })}
+        {FLAVOURS.map(flavour => (
+          <SwatchOption
+            key={flavour}
+            name={t(`common.flavour.${flavour}`)}
+            width={isLargeText ? '50%' : '25%'}
+            isSelected={flavour === selectedFlavour}
+            onSelect={() => onSelect(flavour)}
+          >
+            <FlavourSwatch flavour={flavour} size={isShortScreen ? 28 : 44} />
+          </SwatchOption>
+        ))}
       </View>
     </View>
   );
@@ -56,5 +43,4 @@ export function FlavourPicker({ selectedFlavour, onSelect }: FlavourPickerProps)
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
   group: { flexDirection: 'row', flexWrap: 'wrap' },
-  option: { paddingVertical: 2, borderRadius: RADIUS.md },
 });
