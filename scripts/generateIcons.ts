@@ -40,8 +40,8 @@ function createSilhouetteLayer(scale: number): string {
   return createLayer('drop-silhouette.svg', scale, DROP_ROTATION_DEGREES);
 }
 
-function createIcingLayer(scale: number): string {
-  return createLayer('icing.svg', scale, 0);
+function createBackgroundLayer(scale: number): string {
+  return createLayer('background.svg', scale, 0);
 }
 
 function createDiscLayer(color: string): string {
@@ -49,10 +49,10 @@ function createDiscLayer(color: string): string {
 }
 
 const IMAGES: Record<string, ImageSpecification> = {
-  icon: { pixelSize: 1024, layers: [createIcingLayer(1), createDropLayer(0.95)] },
+  icon: { pixelSize: 1024, layers: [createBackgroundLayer(1), createDropLayer(0.95)] },
   // iOS draws its own dark background behind this one.
   'icon-dark': { pixelSize: 1024, layers: [createDropLayer(0.95)] },
-  'adaptive-background': { pixelSize: 1024, layers: [createIcingLayer(ADAPTIVE_SCALE)] },
+  'adaptive-background': { pixelSize: 1024, layers: [createBackgroundLayer(ADAPTIVE_SCALE)] },
   'adaptive-foreground': { pixelSize: 1024, layers: [createDropLayer(0.84 * ADAPTIVE_SCALE)] },
   'adaptive-monochrome': {
     pixelSize: 1024,
@@ -61,7 +61,7 @@ const IMAGES: Record<string, ImageSpecification> = {
   'notification-icon': { pixelSize: 96, layers: [createSilhouetteLayer(1.05)] },
   'splash-light': { pixelSize: 768, layers: [createDiscLayer('#FFD9E2'), createDropLayer(0.8)] },
   'splash-dark': { pixelSize: 768, layers: [createDiscLayer('#38252C'), createDropLayer(0.8)] },
-  'watch-icon': { pixelSize: 1024, layers: [createIcingLayer(1), createDropLayer(0.84)] },
+  'watch-icon': { pixelSize: 1024, layers: [createBackgroundLayer(1), createDropLayer(0.84)] },
   'watch-drop': { pixelSize: 192, layers: [createDropLayer(1)] },
 };
 

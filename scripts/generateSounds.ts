@@ -48,7 +48,7 @@ const SOUNDS: Record<SoundName, SoundParameters> = {
     bandwidthHertz: 1400,
     peakAmplitude: 0.2,
   },
-  rattle: {
+  shake: {
     seed: 37,
     durationSeconds: 0.62,
     grainCount: 44,

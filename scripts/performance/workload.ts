@@ -1,6 +1,6 @@
 import type { WrapperInput } from '@schemas/wrapper';
 
-/** A clearing day, on which the table is at its fullest. */
+/** A clearing day, on which the most wrappers are unpacked. */
 export const TODAY = '2027-01-17';
 export const LOCAL_TIME = `${TODAY}T22:00`;
 

@@ -5,7 +5,7 @@ import { countByPart } from './dayParts';
 import { addDays, isDayInRange } from './days';
 import { getMostFrequentValue } from './frequency';
 
-const FORECAST_DAY_COUNT = 28;
+const RECENT_DAY_COUNT = 28;
 
 export interface PauseTotals {
   heldCount: number;
@@ -16,7 +16,7 @@ export interface PauseInsights {
   currentWeek: PauseTotals;
   allTime: PauseTotals;
   /** Covers the last 28 dates. `peakPart` is `null` if they have no pause. */
-  forecast: { peakPart: DayPart | null; byPart: Record<DayPart, number> };
+  recentPauses: { peakPart: DayPart | null; byPart: Record<DayPart, number> };
 }
 
 export function countPauses(pauses: readonly CravingPause[]): PauseTotals {
@@ -31,15 +31,15 @@ export function getPauseInsights(
   currentWeek: DayRange,
   today: Day
 ): PauseInsights {
-  const forecastRange = { startDay: addDays(today, 1 - FORECAST_DAY_COUNT), endDay: today };
-  const recentPauses = endedPauses.filter(pause => pause.day >= forecastRange.startDay);
-  const forecastPauses = recentPauses.filter(pause => isDayInRange(pause.day, forecastRange));
+  const recentRange = { startDay: addDays(today, 1 - RECENT_DAY_COUNT), endDay: today };
+  const candidatePauses = endedPauses.filter(pause => pause.day >= recentRange.startDay);
+  const recentPauses = candidatePauses.filter(pause => isDayInRange(pause.day, recentRange));
   return {
-    currentWeek: countPauses(recentPauses.filter(pause => isDayInRange(pause.day, currentWeek))),
+    currentWeek: countPauses(candidatePauses.filter(pause => isDayInRange(pause.day, currentWeek))),
     allTime: countPauses(endedPauses),
-    forecast: {
-      peakPart: getMostFrequentValue(forecastPauses, 'part', 'startedAt'),
-      byPart: countByPart(forecastPauses),
+    recentPauses: {
+      peakPart: getMostFrequentValue(recentPauses, 'part', 'startedAt'),
+      byPart: countByPart(recentPauses),
     },
   };
 }

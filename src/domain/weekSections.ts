@@ -8,21 +8,21 @@ import { findCoveringPack, getOverlappingPacks, getPackRange, splitIntoRuns } fr
 import { computeWeekSummary, type DaySummary } from './weekSummary';
 import { getWrappersInRange, getWrappersOutsideRange, sortWrappers } from './wrappers';
 
-/** One day of the table. `wrappers` holds unpacked wrappers only. */
-export interface TableDay extends DaySummary {
+/** One day of a section. `wrappers` holds unpacked wrappers only. */
+export interface SectionDay extends DaySummary {
   isToday: boolean;
   isReadOnly: boolean;
   isFuture: boolean;
-  /** A pack covers the day, so it is never shown as bare. */
+  /** A pack covers the day, so it is never shown as empty. */
   isPacked: boolean;
 }
 
 /**
- * - `pending`: the newest past week, which waits for the user to tie it.
- * - `overdue`: an older past week, which the next reconciliation ties.
- * - `restored`: an untied pack, which only the user ties.
+ * - `pending`: the newest past week, which waits for the user to pack it.
+ * - `overdue`: an older past week, which the next reconciliation packs.
+ * - `restored`: the range of a former pack, which only the user packs again.
  * - `covered`: past wrappers that have not joined the pack that covers them.
- * - `future`: wrappers dated after the current week, which cannot be tied.
+ * - `future`: wrappers dated after the current week, which cannot be packed.
  */
 export type SectionKind = 'pending' | 'overdue' | 'restored' | 'covered' | 'future';
 
@@ -31,25 +31,25 @@ export interface OtherSection {
   kind: SectionKind;
   range: DayRange;
   /** Every day of `range`, oldest first. */
-  days: TableDay[];
+  days: SectionDay[];
   wrapperCount: number;
 }
 
 export interface WeekSections {
   range: DayRange;
   /** The seven days of the current week, oldest first. */
-  days: TableDay[];
+  days: SectionDay[];
   /** The number of unpacked wrappers in the current week. */
   wrapperCount: number;
   /** Today is the clearing day and no pack covers it. */
   canPackCurrentWeek: boolean;
-  /** The week is tied and has no unpacked wrapper. */
+  /** The week is packed and has no unpacked wrapper. */
   isPacked: boolean;
   /** Newest first. */
   otherSections: OtherSection[];
 }
 
-export interface TableData extends Pick<
+export interface WeekSectionInput extends Pick<
   Journal,
   'wrappers' | 'packs' | 'restoredRanges' | 'firstUseDay'
 > {
@@ -57,10 +57,10 @@ export interface TableData extends Pick<
   today: Day;
 }
 
-function getTableDays(
-  { wrappers, packs, firstUseDay, today }: TableData,
+function getSectionDays(
+  { wrappers, packs, firstUseDay, today }: WeekSectionInput,
   range: DayRange
-): TableDay[] {
+): SectionDay[] {
   const overlappingPacks = getOverlappingPacks(packs, range);
   return computeWeekSummary(wrappers, range, firstUseDay, today).days.map(daySummary => {
     const { day } = daySummary;
@@ -81,7 +81,7 @@ function getTableDays(
  * of: a pack, a restored range, its calendar week. The section is the run with the same match.
  */
 function locateSection(
-  { packs, restoredRanges, clearingDay }: TableData,
+  { packs, restoredRanges, clearingDay }: WeekSectionInput,
   currentWeek: DayRange,
   day: Day
 ): Pick<OtherSection, 'kind' | 'range'> {
@@ -103,7 +103,7 @@ function locateSection(
   return { kind: restoredRange ? 'restored' : 'overdue', range };
 }
 
-export function getOtherSections(data: TableData, currentWeek: DayRange): OtherSection[] {
+export function getOtherSections(data: WeekSectionInput, currentWeek: DayRange): OtherSection[] {
   const sections: OtherSection[] = [];
   const newestFirst: Wrapper[] = sortWrappers(
     getWrappersOutsideRange(data.wrappers, currentWeek)
@@ -116,16 +116,16 @@ export function getOtherSections(data: TableData, currentWeek: DayRange): OtherS
     sections.push({
       kind: isPending ? 'pending' : kind,
       range,
-      days: getTableDays(data, range),
+      days: getSectionDays(data, range),
       wrapperCount: getWrappersInRange(data.wrappers, range).length,
     });
   }
   return sections;
 }
 
-export function getWeekSections(data: TableData): WeekSections {
+export function getWeekSections(data: WeekSectionInput): WeekSections {
   const range = getWeekRange(data.today, data.clearingDay);
-  const days = getTableDays(data, range);
+  const days = getSectionDays(data, range);
   const wrapperCount = getWrappersInRange(data.wrappers, range).length;
   const isLastDayPacked = days.some(({ day, isPacked }) => isPacked && day === range.endDay);
   return {
@@ -139,6 +139,6 @@ export function getWeekSections(data: TableData): WeekSections {
 }
 
 /** Returns the days of the current week, then those of every other section. */
-export function listTableDays({ days, otherSections }: WeekSections): TableDay[] {
+export function listSectionDays({ days, otherSections }: WeekSections): SectionDay[] {
   return [...days, ...otherSections.flatMap(section => section.days)];
 }

@@ -11,7 +11,7 @@ export interface DaySummary {
   day: Day;
   /** In display order. */
   wrappers: Wrapper[];
-  /** A bare day. A day before the first use, or one that is not over, is never bare. */
+  /** The day has no wrapper, is over, and is not before the first use. */
   isEmpty: boolean;
 }
 
@@ -35,8 +35,8 @@ export function getFavourites(wrappers: readonly Wrapper[]): Favourites {
 }
 
 /**
- * Summarizes the `wrappers` dated in `range`. `today` and later days are never bare. Omit `today`
- * for a pack or its preview, because a tie also counts its own day.
+ * Summarizes the `wrappers` dated in `range`. `today` and later days are never empty. Omit `today`
+ * for a pack or its preview, because a pack also counts its own day.
  */
 export function computeWeekSummary(
   wrappers: readonly Wrapper[],

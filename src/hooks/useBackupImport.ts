@@ -23,7 +23,7 @@ export interface BackupImport {
   isVisible: boolean;
   /** Opens the file picker and validates the file. It changes nothing. */
   pickBackup: () => void;
-  restoreBackup: () => void;
+  confirmImport: () => void;
   closeImport: () => void;
 }
 
@@ -73,7 +73,7 @@ export function useBackupImport(): BackupImport {
     readPickedFile().catch(() => showStep({ name: 'rejected', error: { cause: 'unreadableFile' } }))
   );
 
-  const { runAction: restoreBackup } = useAsyncAction(async () => {
+  const { runAction: confirmImport } = useAsyncAction(async () => {
     if (!backupRef.current) {
       return;
     }
@@ -89,5 +89,5 @@ export function useBackupImport(): BackupImport {
     setIsVisible(false);
   }
 
-  return { step, isVisible, pickBackup, restoreBackup, closeImport };
+  return { step, isVisible, pickBackup, confirmImport, closeImport };
 }

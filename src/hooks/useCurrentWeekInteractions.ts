@@ -13,7 +13,7 @@ import type { WrapperDrag } from './useWrapperDrag';
 export interface CurrentWeekInteractions {
   drag: WrapperDrag;
   viewFrames: ViewFrames;
-  /** The scroll view's gesture, which waits while a finger is on a wrapper. */
+  /** The scroll view's gesture, which waits while a pointer is on a wrapper. */
   scrollGesture: NativeGesture;
   /** Undefined while the tilt highlight is off. */
   highlightOffset: SharedValue<Point> | undefined;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { formatDay } from '@translations/dateFormats';
 
 interface DayDescription {
@@ -10,9 +10,9 @@ interface DayDescription {
   accessibilityLabel: string;
 }
 
-export function useDayDescription(tableDay: TableDay): DayDescription {
+export function useDayDescription(sectionDay: SectionDay): DayDescription {
   const { t } = useTranslation();
-  const { day, wrappers, isEmpty, isPacked, isReadOnly, isFuture } = tableDay;
+  const { day, wrappers, isEmpty, isPacked, isReadOnly, isFuture } = sectionDay;
   const count = wrappers.length;
   const weekday = formatDay(day, 'shortWeekday');
   const isBeforeFirstUse = isReadOnly && count === 0 && !isEmpty && !isPacked;

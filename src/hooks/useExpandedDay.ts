@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { listTableDays, type TableDay, type WeekSections } from '@domain/weekSections';
+import { listSectionDays, type SectionDay, type WeekSections } from '@domain/weekSections';
 import type { Day } from '@schemas/calendar';
 
 import { useFeedback } from './useFeedback';
 
 interface ExpandedDay {
   /** The day that was expanded last. It stays set after a collapse, for the closing animation. */
-  expandedDay: TableDay | undefined;
+  expandedDay: SectionDay | undefined;
   isExpanded: boolean;
   expandDay: (day: Day) => void;
   collapseDay: () => void;
@@ -17,7 +17,7 @@ export function useExpandedDay(sections: WeekSections): ExpandedDay {
   const playFeedback = useFeedback();
   const [selectedDay, setSelectedDay] = useState<Day | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const expandedDay = listTableDays(sections).find(({ day }) => day === selectedDay);
+  const expandedDay = listSectionDays(sections).find(({ day }) => day === selectedDay);
 
   // The list closes when its last wrapper is deleted or packed.
   if (isExpanded && !expandedDay?.wrappers.length) {

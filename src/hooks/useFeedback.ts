@@ -18,7 +18,7 @@ const FEEDBACK_BY_EVENT = {
   dayExpanded: { sound: 'rustle' },
   dragThresholdReached: { haptic: 'medium' },
   packCreated: { haptic: 'success', sound: 'crinkle' },
-  deviceShaken: { haptic: 'medium', sound: 'rattle' },
+  deviceShaken: { haptic: 'medium', sound: 'shake' },
   pauseHeld: { haptic: 'success' },
 } satisfies Record<string, Feedback>;
 

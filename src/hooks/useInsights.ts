@@ -9,7 +9,7 @@ import {
 
 import { useJournalStore } from './useJournalStore';
 
-export interface Favourites {
+export interface FavouriteSummary {
   /** `null` if the journal has no wrapper. */
   wrapper: Pick<Wrapper, 'shape' | 'flavour'> | null;
   wrapperCount: number;
@@ -17,7 +17,7 @@ export interface Favourites {
 
 interface Insights {
   /** `null` while the history is loading. */
-  favourites: Favourites | null;
+  favourites: FavouriteSummary | null;
   /** `null` while the history is loading. */
   pauses: PauseInsights | null;
   isHistoryDamaged: boolean;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { DAY_PARTS } from '@schemas/calendar';
 import type { Wrapper } from '@schemas/wrapper';
 
@@ -18,7 +18,7 @@ interface WrapperAction {
 /** The screen reader's alternatives to dragging, holding and swiping a wrapper. */
 export function useWrapperAccessibilityActions(
   wrapper: Wrapper,
-  { day, wrappers, isToday, isReadOnly }: TableDay
+  { day, wrappers, isToday, isReadOnly }: SectionDay
 ): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   const { t } = useTranslation();
   const { expandDay } = useCurrentWeekInteractions();

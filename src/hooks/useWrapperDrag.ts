@@ -16,7 +16,7 @@ import {
   type DropZone,
   type Point,
 } from '@domain/dropTargets';
-import { listTableDays, type TableDay, type WeekSections } from '@domain/weekSections';
+import { listSectionDays, type SectionDay, type WeekSections } from '@domain/weekSections';
 import { DAY_PARTS, type DayPart } from '@schemas/calendar';
 import type { Wrapper } from '@schemas/wrapper';
 
@@ -25,7 +25,7 @@ import { useWrapperActions } from './useWrapperActions';
 
 export interface DragSource {
   wrapper: Wrapper;
-  tableDay: TableDay;
+  sectionDay: SectionDay;
   size: number;
 }
 
@@ -34,7 +34,7 @@ export interface ActiveDrag extends DragSource {
   id: number;
   /** It has no zones unless the wrapper is dated today. */
   geometry: DragGeometry;
-  /** The finger is up and the move, if any, is saved. */
+  /** The pointer is up and the move, if any, is saved. */
   isReleased: boolean;
 }
 
@@ -45,14 +45,14 @@ interface DropPreview {
 
 export interface WrapperDrag {
   activeDrag: ActiveDrag | null;
-  /** The distance that the finger has moved. */
+  /** The distance that the pointer has moved. */
   translation: SharedValue<Point>;
-  /** The id of the wrapper under the finger. A second finger starts no drag while it is set. */
+  /** The id of the wrapper under the pointer. A second pointer starts no drag while it is set. */
   heldWrapperId: SharedValue<string | null>;
   dropPreview: DerivedValue<DropPreview | null>;
   startDrag: (source: DragSource) => void;
   releaseDrag: (endTranslation: Point, isCanceled: boolean) => void;
-  /** Ends the drag of a wrapper that unmounts under the finger, as today's do at midnight. */
+  /** Ends the drag of a wrapper that unmounts under the pointer, as today's do at midnight. */
   abortDrag: (wrapperId: string) => void;
   clearDrag: (drag: ActiveDrag) => void;
 }
@@ -60,11 +60,11 @@ export interface WrapperDrag {
 function measureDropZones(
   { measureFrame }: ViewFrames,
   sections: WeekSections,
-  { wrapper, tableDay }: DragSource
+  { wrapper, sectionDay }: DragSource
 ): DropZone[] {
   const partZones = DAY_PARTS.flatMap((part): DropZone[] => {
     const frame = measureFrame(part);
-    const partWrappers = tableDay.wrappers.filter(item => item.part === part);
+    const partWrappers = sectionDay.wrappers.filter(item => item.part === part);
     const sourceIndex = partWrappers.findIndex(({ id }) => id === wrapper.id);
     const items = partWrappers
       .filter(({ id }) => id !== wrapper.id)
@@ -74,7 +74,7 @@ function measureDropZones(
       });
     return frame ? [{ kind: 'part', part, frame, items, sourceIndex }] : [];
   });
-  const dayZones = listTableDays(sections).flatMap(({ day, isFuture }): DropZone[] => {
+  const dayZones = listSectionDays(sections).flatMap(({ day, isFuture }): DropZone[] => {
     const frame = measureFrame(day);
     return frame ? [{ kind: isFuture ? 'futureDay' : 'readOnlyDay', frame }] : [];
   });
@@ -121,7 +121,7 @@ export function useWrapperDrag(
         origin: getCenter(frame),
         viewport,
         startScrollOffset: scrollOffset.get(),
-        zones: source.tableDay.isToday ? measureDropZones(viewFrames, sections, source) : [],
+        zones: source.sectionDay.isToday ? measureDropZones(viewFrames, sections, source) : [],
       },
       isReleased: false,
     };
@@ -131,8 +131,8 @@ export function useWrapperDrag(
   async function dropWrapper(drag: ActiveDrag, endTranslation: Point): Promise<void> {
     const point = getDropPoint(drag.geometry, endTranslation, scrollOffset.get());
     const zone = findDropZone(drag.geometry.zones, point);
-    if (!drag.tableDay.isToday) {
-      rejectMove(drag.tableDay.isFuture ? 'futureDay' : 'readOnlyDay');
+    if (!drag.sectionDay.isToday) {
+      rejectMove(drag.sectionDay.isFuture ? 'futureDay' : 'readOnlyDay');
     } else if (zone?.kind === 'part') {
       await moveWrapper(drag.wrapper, { part: zone.part, index: getInsertionIndex(zone, point) });
     } else if (zone) {

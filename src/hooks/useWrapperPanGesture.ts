@@ -23,7 +23,13 @@ export function useWrapperPanGesture(source: DragSource): PanGesture {
     startDrag(source);
   }
 
-  function followFinger({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void {
+  function updateTranslation({
+    absoluteX,
+    absoluteY,
+  }: {
+    absoluteX: number;
+    absoluteY: number;
+  }): void {
     'worklet';
     if (heldWrapperId.get() === wrapperId) {
       translation.set({ x: absoluteX - touchStart.get().x, y: absoluteY - touchStart.get().y });
@@ -43,11 +49,11 @@ export function useWrapperPanGesture(source: DragSource): PanGesture {
       'worklet';
       if (heldWrapperId.get() === null) {
         heldWrapperId.set(wrapperId);
-        followFinger(event);
+        updateTranslation(event);
         scheduleOnRN(beginDrag);
       }
     },
-    onUpdate: followFinger,
+    onUpdate: updateTranslation,
     onDeactivate: event => {
       'worklet';
       if (heldWrapperId.get() === wrapperId) {

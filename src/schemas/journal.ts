@@ -20,7 +20,7 @@ export const journalMetadataSchema = z.object({
 export interface Journal {
   settings: Settings;
   firstUseDay: Day;
-  /** Dates of untied packs, most recently restored first. */
+  /** Dates of former packs whose wrappers were restored, most recently restored first. */
   restoredRanges: DayRange[];
   /** Unpacked wrappers. */
   wrappers: Wrapper[];

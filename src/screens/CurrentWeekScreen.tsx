@@ -80,7 +80,7 @@ export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWee
             onPack={openPackPreview}
           />
         </ScreenTemplate>
-        <DayWrapperSheet tableDay={expandedDay} isVisible={isExpanded} onDismiss={collapseDay} />
+        <DayWrapperSheet sectionDay={expandedDay} isVisible={isExpanded} onDismiss={collapseDay} />
         {drag.activeDrag && (
           <DragOverlay key={drag.activeDrag.id} activeDrag={drag.activeDrag} scroll={scroll} />
         )}

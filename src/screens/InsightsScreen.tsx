@@ -7,7 +7,7 @@ import { ButtonRow } from '@components/atoms/ButtonRow';
 import { InlineMessage } from '@components/atoms/InlineMessage';
 import { DiscardChangesDialog } from '@components/dialogs/DiscardChangesDialog';
 import { FavouritesCard } from '@components/molecules/insights/FavouritesCard';
-import { ForecastCard } from '@components/molecules/insights/ForecastCard';
+import { PeakPausePartCard } from '@components/molecules/insights/PeakPausePartCard';
 import { HeldPausesCard } from '@components/molecules/insights/HeldPausesCard';
 import { VowCard } from '@components/molecules/insights/VowCard';
 import { VowField } from '@components/molecules/insights/VowField';
@@ -67,7 +67,7 @@ export function InsightsScreen(): ReactElement {
       </View>
       <View style={[styles.statistics, !isLargeText && styles.row]}>
         <HeldPausesCard pauses={pauses} />
-        <ForecastCard forecast={pauses && pauses.forecast} />
+        <PeakPausePartCard recentPauses={pauses && pauses.recentPauses} />
       </View>
       <CharmGrid />
       <DiscardChangesDialog hasChanges={vow.hasUnsavedText} />

@@ -1,4 +1,4 @@
-export type SoundName = 'crinkle' | 'rustle' | 'rattle';
+export type SoundName = 'crinkle' | 'rustle' | 'shake';
 
 export interface Sounds {
   /** Never throws, respects the silent switch and mixes with other apps' audio. */

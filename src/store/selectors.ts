@@ -110,7 +110,7 @@ export const selectDamagedHistory = createSelector([selectField('damagedKeys')],
   areVowsDamaged: keys.includes(VOWS_KEY),
 }));
 
-/** The packs of the auto-tie notice that still exist, newest first. */
+/** The packs of the automatic packing notice that still exist, newest first. */
 export const selectAutoPackedPacks = createSelector(
   [selectField('packs'), selectField('autoPackedIds')],
   (packs, ids) => packs.filter(pack => ids.includes(pack.id))

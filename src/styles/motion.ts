@@ -24,6 +24,6 @@ export const BOUNCY_SPRING = {
   reduceMotion: ReduceMotion.Never,
 } satisfies WithSpringConfig;
 
-/** A finger that moves this far drags. One that stays closer taps or holds. */
+/** A pointer that moves this far drags. One that stays closer taps or holds. */
 export const DRAG_ACTIVATION_DISTANCE = 8;
 export const LONG_PRESS_DURATION_MS = 500;

@@ -16,7 +16,7 @@ async function downloadBackup(page: Page) {
   return readFile(await (await download).path(), 'utf8');
 }
 
-test('backup, erase and restore from Welcome return the same journal', async ({
+test('backup, erase and restore from onboarding return the same journal', async ({
   openApp,
   page,
 }) => {
@@ -73,8 +73,8 @@ test('a lock that is turned on holds after a reload', async ({ openApp, page }) 
 test('a touch does not reach a button beneath the lock', async ({ openApp, page }) => {
   const { debug } = await openApp({ journal: LOCKED_JOURNAL });
   await clickButtons(page, 'Pass authentication');
-  const layButton = page.getByRole('button', { name: 'Lay a wrapper' });
-  const box = (await layButton.boundingBox())!;
+  const createButton = page.getByRole('button', { name: 'Lay a wrapper' });
+  const box = (await createButton.boundingBox())!;
   await debug.setLifecycleState('background');
   await debug.setLifecycleState('active');
   await clickButtons(page, 'Cancel authentication');
@@ -82,7 +82,7 @@ test('a touch does not reach a button beneath the lock', async ({ openApp, page 
   await page.touchscreen.tap(box.x + box.width / 2, box.y + 4);
   await clickButtons(page, 'Unlock', 'Pass authentication');
 
-  await expect(layButton).toBeVisible();
+  await expect(createButton).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('acceptance check 1: a fresh install shows Welcome, and Start shows the empty Table', async ({
+test('acceptance check 1: a fresh install shows onboarding, and Start shows the empty current week', async ({
   openApp,
   page,
 }) => {

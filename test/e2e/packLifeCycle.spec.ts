@@ -12,7 +12,7 @@ const PACKED_WEEK = {
   now: '2027-01-20T10:00',
 };
 
-async function sharePicture({ page, debug }: AppDriver) {
+async function shareImage({ page, debug }: AppDriver) {
   await page.getByRole('button', { name: 'Share as picture' }).click();
   await expect(page.getByRole('dialog', { name: 'Share sheet' })).toBeVisible();
   const [, base64 = ''] = (await debug.getSharedImage())?.dataUri.split(',') ?? [];
@@ -29,7 +29,7 @@ function listColors({ data }: PNGWithMetadata) {
   return [...colors];
 }
 
-test('acceptance check 7: pulling the thread and tying moves 5 wrappers into one pack', async ({
+test('acceptance check 7: pulling the drag handle and confirming moves 5 wrappers into one pack', async ({
   openApp,
   page,
 }) => {
@@ -45,7 +45,7 @@ test('acceptance check 7: pulling the thread and tying moves 5 wrappers into one
   await expect(page.getByRole('button', { name: /^11 – 17 Jan.*5 wrappers/ })).toHaveCount(1);
 });
 
-test('acceptance check 9: untying returns the wrappers to the table and removes the pack', async ({
+test('acceptance check 9: unpacking returns the wrappers to the current week and removes the pack', async ({
   openApp,
   page,
 }) => {
@@ -64,7 +64,7 @@ test('acceptance check 10: the share sheet opens with a PNG of the week', async 
   const app = await openApp(PACKED_WEEK);
   await openPackDetail(app);
 
-  const image = await sharePicture(app);
+  const image = await shareImage(app);
 
   const colors = listColors(image);
   expect([image.width, image.height]).toEqual([1080, 1440]);
@@ -76,7 +76,7 @@ test('every pixel of the PNG is opaque', async ({ openApp }) => {
   const app = await openApp(PACKED_WEEK);
   await openPackDetail(app);
 
-  const colors = listColors(await sharePicture(app));
+  const colors = listColors(await shareImage(app));
 
   expect(colors.filter(color => color % 256 !== 255)).toEqual([]);
 });
@@ -84,33 +84,33 @@ test('every pixel of the PNG is opaque', async ({ openApp }) => {
 test('the PNG does not depend on the tags while the switch is off', async ({ openApp }) => {
   const app = await openApp(PACKED_WEEK);
   await openPackDetail(app);
-  const image = await sharePicture(app);
+  const image = await shareImage(app);
 
   const wrappers = TEN_WRAPPERS.map(wrapper => ({ ...wrapper, tag: 'other words' }));
   const journal = { packs: [{ weekStart: '2027-01-11', wrappers }] };
   await openPackDetail(await openApp({ ...PACKED_WEEK, journal }));
 
-  expect((await sharePicture(app)).data.equals(image.data)).toBe(true);
+  expect((await shareImage(app)).data.equals(image.data)).toBe(true);
 });
 
 test('the tag switch changes the PNG', async ({ openApp, page }) => {
   const app = await openApp(PACKED_WEEK);
   await openPackDetail(app);
-  const image = await sharePicture(app);
+  const image = await shareImage(app);
 
   await page.getByRole('switch').tap();
 
-  expect((await sharePicture(app)).data.equals(image.data)).toBe(false);
+  expect((await shareImage(app)).data.equals(image.data)).toBe(false);
 });
 
 test('the PNG is the same on a small, dark screen with large text', async ({ openApp, page }) => {
   const app = await openApp(PACKED_WEEK);
   await openPackDetail(app);
-  const image = await sharePicture(app);
+  const image = await shareImage(app);
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.setViewportSize({ width: 320, height: 568 });
   await openPackDetail(await openApp({ ...PACKED_WEEK, fontScale: 2 }));
 
-  expect((await sharePicture(app)).data.equals(image.data)).toBe(true);
+  expect((await shareImage(app)).data.equals(image.data)).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('a wrapper laid through the voice action is in the spoken count', async ({
+test('a wrapper created through the voice action is in the spoken count', async ({
   openApp,
   page,
 }) => {

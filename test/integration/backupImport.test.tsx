@@ -28,7 +28,7 @@ describe('on a fresh install', () => {
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
   });
 
-  test('closing the result shows the restored table', async () => {
+  test('closing the result shows the imported wrappers', async () => {
     await restoreFromOnboarding();
 
     await pressButton('Done');

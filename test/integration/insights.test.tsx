@@ -56,7 +56,7 @@ test('the totals count every ended pause, for the week and for all time', async 
   expect(screen.getByText('2 of 4 in all')).toBeOnTheScreen();
 });
 
-test('the forecast covers the last 28 dates', async () => {
+test('the peak pause part covers the last 28 dates', async () => {
   const pauses = [
     { day: '2026-12-16', part: 'noon' },
     { day: '2026-12-16', part: 'noon' },
@@ -68,7 +68,7 @@ test('the forecast covers the last 28 dates', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a tie in the forecast goes to the most recent pause', async () => {
+test('a tie for the peak part goes to the most recent pause', async () => {
   const pauses = [
     { day: '2027-01-11', part: 'evening' },
     { day: '2027-01-12', part: 'noon' },

@@ -12,7 +12,7 @@ function getStoredSettings(services) {
   return JSON.parse(services.storage.entries.get('settings'));
 }
 
-test('acceptance check 1: a fresh install shows Welcome, and Start shows the empty Table', async () => {
+test('acceptance check 1: a fresh install shows onboarding, and Start shows the empty current week', async () => {
   await renderApp();
   expect(screen.getByRole('heading', { name: 'Every sweet leaves a wrapper' })).toBeOnTheScreen();
 

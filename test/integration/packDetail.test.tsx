@@ -58,7 +58,7 @@ describe('contents', () => {
 });
 
 describe('restoring', () => {
-  test('acceptance check 9: untying returns the wrappers to the table and removes the pack', async () => {
+  test('acceptance check 9: unpacking returns the wrappers to the current week and removes the pack', async () => {
     await openPackDetail();
 
     await pressButton('Untie');

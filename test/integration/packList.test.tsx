@@ -37,7 +37,7 @@ function getRowLabels() {
     .map(row => row.props.accessibilityLabel);
 }
 
-test('an empty drawer shows its empty state', async () => {
+test('an empty pack list shows its empty state', async () => {
   await openPackList({ journal: {} });
   expect(screen.getByText('Your drawer is empty.')).toBeOnTheScreen();
 });

@@ -47,7 +47,7 @@ function suspendWrites({ services: { storage } }: App) {
   return resumeWrites;
 }
 
-test('acceptance check 7: pulling the thread and tying moves 5 wrappers into one pack', async () => {
+test('acceptance check 7: pulling the drag handle and confirming moves 5 wrappers into one pack', async () => {
   const app = await openPreview();
 
   await createPack(app);

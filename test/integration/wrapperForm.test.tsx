@@ -21,14 +21,14 @@ const enterTag = tag => fireEvent.changeText(getTagField(), tag);
 const getStoredWrappers = services => JSON.parse(services.storage.entries.get('wrappers'));
 
 describe('validation', () => {
-  test('acceptance check 3: three words disable Lay and show the hint', async () => {
+  test('acceptance check 3: three words disable the submit button and show the hint', async () => {
     const { user } = await openForm();
     await user.type(getTagField(), 'just one word');
     expect(getSaveButton()).toBeDisabled();
     expect(screen.getByText(TAG_HINT)).toBeOnTheScreen();
   });
 
-  test('an untouched form disables Lay and shows the hint in a neutral colour', async () => {
+  test('an untouched form disables the submit button and shows the hint in a neutral colour', async () => {
     await openForm();
     expect(getSaveButton()).toBeDisabled();
     expect(screen.getByText(TAG_HINT)).toHaveStyle({ color: '#6E585D' });
@@ -44,7 +44,7 @@ describe('validation', () => {
     expect(screen.getByText(expectedCause)).toBeOnTheScreen();
   });
 
-  test('a valid tag enables Lay and hides the hint', async () => {
+  test('a valid tag enables the submit button and hides the hint', async () => {
     await openForm();
     await enterTag('rainy bus');
     expect(getSaveButton()).toBeEnabled();
@@ -53,7 +53,7 @@ describe('validation', () => {
 });
 
 describe('saving', () => {
-  test('Lay stores the selected shape, flavour and normalized tag', async () => {
+  test('submitting stores the selected shape, flavour and normalized tag', async () => {
     const { user, services } = await openForm();
     await user.press(screen.getByRole('radio', { name: 'Bear' }));
     await user.press(screen.getByRole('radio', { name: 'Lime' }));
@@ -64,7 +64,7 @@ describe('saving', () => {
     ]);
   });
 
-  test('Lay plays a light haptic and a paper sound', async () => {
+  test('submitting plays a light haptic and a paper sound', async () => {
     const { services } = await openForm();
     await enterTag('rainy bus');
     await pressButton('Lay');
@@ -142,7 +142,7 @@ describe('history', () => {
     });
   });
 
-  test('the selection comes from the newest pack when the table is empty', async () => {
+  test('the selection comes from the newest pack when the current week is empty', async () => {
     const wrappers = [{ day: '2027-01-05', shape: 'drop', flavour: 'grape' }];
     await openForm({ journal: { packs: [{ weekStart: '2027-01-04', wrappers }] } });
     expect(screen.getByRole('img', { name: 'Preview: Grape drop' })).toBeOnTheScreen();

@@ -40,7 +40,7 @@ function saveBackup({ page }: { page: Page }) {
   return clickButtons(page, /^Save a backup/, 'Choose a folder');
 }
 
-async function restoreBackup(page: Page, text: string) {
+async function confirmImport(page: Page, text: string) {
   await pickBackupFile(page, text);
   await clickButtons(page, 'Restore');
 }
@@ -94,16 +94,16 @@ const SETTINGS_STATES: ScreenState[] = [
       await clickButtons(page, 'Restore');
     },
   },
-  { name: 'backup-import-unchanged', steps: ({ page }) => restoreBackup(page, BACKUP_TEXT) },
+  { name: 'backup-import-unchanged', steps: ({ page }) => confirmImport(page, BACKUP_TEXT) },
   {
     name: 'backup-import-partial',
     ...DAMAGED_JOURNAL,
-    steps: ({ page }) => restoreBackup(page, BACKUP_TEXT),
+    steps: ({ page }) => confirmImport(page, BACKUP_TEXT),
   },
   {
     name: 'backup-import-interrupted',
     debugSettings: { shouldFailWrites: true },
-    steps: ({ page }) => restoreBackup(page, SMALL_BACKUP_TEXT),
+    steps: ({ page }) => confirmImport(page, SMALL_BACKUP_TEXT),
   },
   ...Object.entries(REJECTED_FILES).map(([kind, content]): ScreenState => ({
     name: `backup-import-${kind}`,
@@ -129,7 +129,7 @@ const SETTINGS_STATES: ScreenState[] = [
 
 defineStates([
   ...SETTINGS_STATES.map(defineSettingsState),
-  { name: 'backup-import-restored', steps: ({ page }) => restoreBackup(page, BACKUP_TEXT) },
+  { name: 'backup-import-restored', steps: ({ page }) => confirmImport(page, BACKUP_TEXT) },
   {
     name: 'lock-locked',
     journal: LOCKED_JOURNAL,

@@ -8,14 +8,14 @@ const now = '2027-01-17T20:00';
 const journal = { wrappers: TEN_WRAPPERS };
 const ANIMATION_FRAMES_MS = [400, 1300, 1700, 2500];
 
-function pressTie({ page }: AppDriver) {
+function confirmPack({ page }: AppDriver) {
   return page.getByRole('button', { name: /Tie$/ }).click();
 }
 
 /** Stops the page's clock, so that the frame does not depend on the machine's speed. */
 async function showFrame(app: AppDriver, elapsedMs: number) {
   await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 1000);
-  await pressTie(app);
+  await confirmPack(app);
   await app.page.getByText('All tied up').waitFor({ state: 'attached' });
   await app.page.clock.runFor(elapsedMs);
 }
@@ -45,7 +45,7 @@ defineStates([
     async steps(app) {
       await openPackPreview(app);
       await app.debug.updateSettings({ shouldFailWrites: true });
-      await pressTie(app);
+      await confirmPack(app);
     },
   },
   {

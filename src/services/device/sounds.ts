@@ -1,12 +1,12 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import crinkle from '@assets/sounds/crinkle.wav';
-import rattle from '@assets/sounds/rattle.wav';
+import shake from '@assets/sounds/shake.wav';
 import rustle from '@assets/sounds/rustle.wav';
 
 import type { SoundName, Sounds } from '../sounds';
 
-const SOURCES: Record<SoundName, number> = { crinkle, rattle, rustle };
+const SOURCES: Record<SoundName, number> = { crinkle, shake, rustle };
 
 export function createDeviceSounds(): Sounds {
   const players: Partial<Record<SoundName, AudioPlayer>> = {};

@@ -15,7 +15,7 @@ import { selectPack } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
 export interface PackSlice {
-  /** Ties the range of the current week or of a past section. Resolves to the pack that ends it. */
+  /** Packs the range of the current week or of a past section. Resolves to the pack that ends it. */
   createPack: (range: DayRange) => Promise<ActionResult<Pack>>;
   restorePackWrappers: (packId: string) => Promise<ActionResult>;
   /** Deletes the pack and its wrappers, also if its archive is damaged. */

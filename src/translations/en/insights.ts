@@ -30,7 +30,7 @@ export const insights = {
     emptyTitle: 'None yet',
     emptyBody: 'Tap "Craving?" on the table to try a pause.',
   },
-  forecast: {
+  peakPausePart: {
     label: 'Forecast',
     caption: 'is craving time',
     period: 'Last 4 weeks',

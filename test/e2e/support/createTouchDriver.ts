@@ -29,7 +29,7 @@ async function getPoint(target: TouchTarget): Promise<Point> {
 export async function createTouchDriver(page: Page) {
   const session = await page.context().newCDPSession(page);
 
-  /** Puts a finger down on `target` and keeps it there until `release`. */
+  /** Puts a pointer down on `target` and keeps it there until `release`. */
   async function press(target: TouchTarget) {
     if (!('x' in target)) {
       await target.scrollIntoViewIfNeeded();

@@ -25,7 +25,7 @@ function swipeFirstRow(translationX = -200) {
   return firePan('wrapper-swipe-wrapper-1', { translationX });
 }
 
-test('a long press lists every tag of a sealed day, also those under the stack', async () => {
+test('a long press lists every tag of a read-only day, also those under the stack', async () => {
   const tags = ['one bus', 'two bus', 'three bus', 'four bus', 'five bus'];
   await renderApp({ journal: { wrappers: tags.map(tag => ({ day: YESTERDAY, tag })) } });
 
@@ -65,13 +65,13 @@ test.each([
   expect(await screen.findByText('rainy bus')).toBeOnTheScreen();
 });
 
-test('the list hides the table from screen readers', async () => {
+test('the list hides the current week from screen readers', async () => {
   await renderExpandedToday();
 
   expect(screen.queryByRole('button', { name: 'Lay a wrapper' })).toBeNull();
 });
 
-test('Close returns to the table', async () => {
+test('Close returns to the current week', async () => {
   const { user } = await renderExpandedToday();
 
   await user.press(getButton('Close'));
@@ -91,7 +91,7 @@ test("Android's back button closes the list", async () => {
   expect(getButton('Lay a wrapper')).toBeOnTheScreen();
 });
 
-test("a sealed day's rows cannot be edited, moved or deleted", async () => {
+test("a read-only day's rows cannot be edited, moved or deleted", async () => {
   await renderApp({ journal: { wrappers: [{ day: YESTERDAY }] } });
 
   await fireLongPress(`day-long-press-${YESTERDAY}`);
@@ -200,7 +200,7 @@ test("a row's options delete the wrapper", async () => {
   expect(getPartTags('morning')).toEqual(['late film']);
 });
 
-test('an accessibility action deletes a wrapper from the table', async () => {
+test('an accessibility action deletes a wrapper from the current week', async () => {
   const { user } = await renderApp({ journal: TODAY_JOURNAL });
 
   await user.accessibilityAction(getButton('Cherry lolly, rainy bus'), 'delete');

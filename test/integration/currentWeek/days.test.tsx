@@ -13,15 +13,15 @@ import { renderApp } from '@test/integration/support/renderApp';
 const RAINY_BUS = 'Cherry lolly, rainy bus';
 const TODAY_JOURNAL = { wrappers: [{ day: TODAY }] };
 
-async function layRainyBus(user: Awaited<ReturnType<typeof renderApp>>['user']) {
+async function createWrapper(user: Awaited<ReturnType<typeof renderApp>>['user']) {
   await user.press(getButton('Lay a wrapper'));
   await user.paste(screen.getByPlaceholderText(/sunny porch/), 'rainy bus');
   await user.press(getButton('Lay'));
 }
 
-test('acceptance check 2: a laid wrapper is in the current part and flips to its tag', async () => {
+test('acceptance check 2: a new wrapper is in the current part and flips to its tag', async () => {
   const { user } = await renderApp({ journal: {}, now: `${TODAY}T13:00` });
-  await layRainyBus(user);
+  await createWrapper(user);
   await settleApp();
   expect(getPartTags('noon')).toEqual(['rainy bus']);
   expect(screen.queryByText('rainy bus')).toBeNull();
@@ -31,10 +31,10 @@ test('acceptance check 2: a laid wrapper is in the current part and flips to its
   expect(await screen.findByText('rainy bus')).toBeOnTheScreen();
 });
 
-test('a laid wrapper ends its drop at rest in its row', async () => {
+test('a new wrapper ends its drop at rest in its row', async () => {
   const { user } = await renderApp({ journal: {} });
 
-  await layRainyBus(user);
+  await createWrapper(user);
   await advanceTimers(2000);
 
   expect(screen.getByTestId(/^wrapper-motion-/).props.jestAnimatedStyle.value).toEqual({
@@ -54,7 +54,7 @@ test('a second tap turns the wrapper back', async () => {
   expect(screen.queryByText('rainy bus')).toBeNull();
 });
 
-test('a wrapper on a sealed day flips', async () => {
+test('a wrapper on a read-only day flips', async () => {
   const { user } = await renderApp({ journal: { wrappers: [{ day: YESTERDAY }] } });
 
   await user.press(getButton(RAINY_BUS));
@@ -127,7 +127,7 @@ test('the current part follows the clock', async () => {
   expect(screen.getByRole('heading', { name: 'Noon, now, 0 wrappers' })).toBeOnTheScreen();
 });
 
-test("midnight turns today's wrappers into a sealed day", async () => {
+test("midnight turns today's wrappers into a read-only day", async () => {
   const { passMinutes } = await renderApp({ journal: TODAY_JOURNAL, now: BEFORE_MIDNIGHT });
 
   await passMinutes(2);

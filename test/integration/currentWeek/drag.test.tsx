@@ -114,7 +114,7 @@ test('a drag that the system cancels moves nothing', async () => {
   expect(screen.queryByTestId('drag-overlay')).toBeNull();
 });
 
-test('a second finger starts no second drag', async () => {
+test('a second pointer starts no second drag', async () => {
   await renderApp({ journal: TWO_WRAPPER_JOURNAL });
   const firstPan = await startWrapperDrag('wrapper-1', getRowPoint('day-part-noon'));
 
@@ -135,7 +135,7 @@ test('a failed save returns the wrapper to its part', async () => {
   expect(getPartTags('morning')).toEqual(['rainy bus']);
 });
 
-test('midnight ends a drag with the sealed toast', async () => {
+test('midnight ends a drag with the read-only toast', async () => {
   await renderApp({ journal: TODAY_JOURNAL, now: BEFORE_MIDNIGHT });
   await startWrapperDrag('wrapper-1', getRowPoint('day-part-noon'));
 

@@ -21,13 +21,13 @@ function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
 }
 
-test('the thread is absent before the clearing day', async () => {
+test('the drag handle is absent before the clearing day', async () => {
   await renderApp({ journal: CLEARING_DAY.journal });
 
   expect(queryButton('Pull to tie')).toBeNull();
 });
 
-test('a tap on the thread opens the preview', async () => {
+test('a tap on the drag handle opens the preview', async () => {
   const { user } = await renderApp(CLEARING_DAY);
 
   await user.press(getButton('Pull to tie'));
@@ -54,7 +54,7 @@ test('a pull that returns before its release opens nothing', async () => {
   expect(queryButton('Tie')).toBeNull();
 });
 
-test('the thread stretches less than the finger moves', async () => {
+test('the drag handle stretches less than the pointer moves', async () => {
   await renderApp(CLEARING_DAY);
   const pan = await startPan(HANDLE_PAN);
 
@@ -76,7 +76,7 @@ test('the threshold plays one haptic', async () => {
   expect(services.haptics.playedHaptics).toEqual(['medium']);
 });
 
-test('a tied week says so and has no thread', async () => {
+test('a packed week says so and has no drag handle', async () => {
   await renderApp(PACKED_WEEK);
 
   expect(screen.getByText('This week is tied and in your drawer.')).toBeOnTheScreen();
@@ -109,20 +109,20 @@ test('a section of another year names the year', async () => {
   expect(screen.getByRole('heading', { name: 'From 21 – 27 Dec 2026' })).toBeOnTheScreen();
 });
 
-test('a future week is shown without a Tie button', async () => {
+test('a future week is shown without a pack button', async () => {
   await renderApp({ journal: { wrappers: [{ day: '2027-01-20' }] } });
 
   expect(screen.getByRole('heading', { name: 'From 18 – 24 January' })).toBeOnTheScreen();
   expect(queryButton(/^Tie/)).toBeNull();
 });
 
-test('an auto-tied week is named in a notice', async () => {
+test('an automatically packed week is named in a notice', async () => {
   await renderApp(OVERDUE_WEEK);
 
   expect(screen.getByText(AUTO_PACK_MESSAGE)).toBeOnTheScreen();
 });
 
-test('the auto-tie notice can be dismissed', async () => {
+test('the automatic packing notice can be dismissed', async () => {
   const { user } = await renderApp(OVERDUE_WEEK);
 
   await user.press(getButton('Dismiss'));

@@ -17,7 +17,7 @@ function queryDecoration(testId: string) {
 
 test.each([
   [1.79, []],
-  [1.8, ['rattle']],
+  [1.8, ['shake']],
 ])('an acceleration of %d g plays %j', async (acceleration, expectedSounds) => {
   const { services } = await renderApp({ journal });
 
@@ -39,7 +39,7 @@ test.each([
   expect(services.haptics.playedHaptics).toHaveLength(expectedCount);
 });
 
-test('a shake shows sprinkles until they have faded', async () => {
+test('a shake shows particles until they have faded', async () => {
   const { services } = await renderApp({ journal });
 
   await accelerate(services, 2);
@@ -97,7 +97,7 @@ test('the sensor runs only in the foreground', async () => {
   expect(services.accelerometer.getListenerCount()).toBeGreaterThan(0);
 });
 
-test('the sensor runs only while the table has the focus', async () => {
+test('the sensor runs only while the current week has the focus', async () => {
   const { user, services } = await renderApp({ journal });
 
   await user.press(getButton('Lay a wrapper'));

@@ -49,7 +49,7 @@ export function getRowPoint(rowTestId: string, index = 4): Point {
   return { x: LABEL_WIDTH + index * WRAPPER_SIZE, y: getFrame(rowTestId).y + ROW_HEIGHT / 2 };
 }
 
-/** Drags a wrapper to `destination` and keeps the finger down. */
+/** Drags a wrapper to `destination` and keeps the pointer down. */
 export async function startWrapperDrag(wrapperId: string, destination: Point) {
   const { x, y, width, height } = getFrame(`wrapper-${wrapperId}`);
   jest.spyOn(View.prototype, 'getBoundingClientRect').mockImplementation(function (this: {

@@ -14,7 +14,7 @@ export async function fireLongPress(testId: string, event: GestureEvent = {}) {
   await settleApp();
 }
 
-/** Starts a pan and keeps the finger down, for a test that acts in the middle of a drag. */
+/** Starts a pan and keeps the pointer down, for a test that acts in the middle of a drag. */
 export async function startPan(testId: string, startEvent: GestureEvent = {}) {
   const gesture = createGestureController(testId);
   let lastEvent: GestureEvent = {

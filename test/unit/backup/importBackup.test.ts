@@ -85,7 +85,7 @@ describe('pack membership', () => {
     packs: [{ weekStart, wrappers: days.map(day => ({ day, id: `${weekStart}/${day}` })) }],
   });
 
-  test('a pack that was untied since the backup stays untied', async () => {
+  test('a pack that was unpacked since the backup stays unpacked', async () => {
     const harness = await launchJournal(COMPLETE_JOURNAL, NOW);
     await harness.state.restorePackWrappers(PACK_ID);
     await importBackup(harness, createBackup());
@@ -129,7 +129,7 @@ describe('pack membership', () => {
     expect(listIds(state.packs)).toEqual([PACK_ID]);
   });
 
-  test('a pack whose dates have unpacked wrappers is restored to the table', async () => {
+  test('a pack whose dates have unpacked wrappers is imported unpacked', async () => {
     const { state } = await restoreInto(
       { wrappers: [{ day: '2027-01-06' }] },
       describePack('2027-01-04', ['2027-01-05'])
@@ -144,7 +144,7 @@ describe('pack membership', () => {
     expect(state.packs.map(({ summary }) => summary.count)).toEqual([1, 1]);
   });
 
-  test('a restored range keeps its wrappers on the table', async () => {
+  test('a restored range keeps its wrappers unpacked', async () => {
     const { state } = await restoreInto({});
     expect(listOtherSections(state)).toEqual([
       { kind: 'restored', ...createRange('2026-12-14', '2026-12-20') },

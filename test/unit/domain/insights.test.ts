@@ -25,36 +25,36 @@ describe('pause totals', () => {
   });
 });
 
-describe('the forecast', () => {
+describe('the peak pause part', () => {
   test('covers the last 28 dates, today included', () => {
-    const { forecast } = getInsights([
+    const { recentPauses } = getInsights([
       { day: '2026-12-15', part: 'evening' },
       { day: '2026-12-16', part: 'morning' },
       { day: '2027-01-12', part: 'noon' },
       { day: '2027-01-13', part: 'evening' },
     ]);
-    expect(forecast.byPart).toEqual({ morning: 1, noon: 1, evening: 0 });
+    expect(recentPauses.byPart).toEqual({ morning: 1, noon: 1, evening: 0 });
   });
 
   test('names the part with the most pauses', () => {
-    const { forecast } = getInsights([
+    const { recentPauses } = getInsights([
       { day: '2027-01-01', part: 'noon' },
       { day: '2027-01-02', part: 'noon' },
       { day: '2027-01-03', part: 'evening' },
     ]);
-    expect(forecast.peakPart).toBe('noon');
+    expect(recentPauses.peakPart).toBe('noon');
   });
 
   test('names the part of the most recent pause when counts are equal', () => {
-    const { forecast } = getInsights([
+    const { recentPauses } = getInsights([
       { day: '2027-01-01', part: 'morning' },
       { day: '2027-01-03', part: 'noon' },
       { day: '2027-01-02', part: 'evening' },
     ]);
-    expect(forecast.peakPart).toBe('noon');
+    expect(recentPauses.peakPart).toBe('noon');
   });
 
   test('has no part without a recent pause', () => {
-    expect(getInsights([{ day: '2026-06-01' }]).forecast.peakPart).toBeNull();
+    expect(getInsights([{ day: '2026-06-01' }]).recentPauses.peakPart).toBeNull();
   });
 });

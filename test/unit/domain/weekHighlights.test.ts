@@ -1,7 +1,7 @@
 import { buildJournal } from '@dev/sampleJournals/journalBuilder';
 import { getPeakDayPart, getTopTagWrappers } from '@domain/weekHighlights';
 
-/** `tags` are laid in the given order. */
+/** `tags` are created in the given order. */
 function getTopTags(tags: string[], limit: number) {
   const { wrappers } = buildJournal({ wrappers: tags.map(tag => ({ day: '2027-01-11', tag })) });
   return getTopTagWrappers(wrappers, limit).map(({ tag }) => tag);

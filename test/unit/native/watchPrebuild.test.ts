@@ -37,11 +37,13 @@ test("the watch compiles the module's snapshot type", () => {
   );
 });
 
-test.each(['AppIcon.appiconset', 'drop.imageset', 'icing.colorset', '$accent.colorset'])(
-  "the watch's asset catalog has %s",
-  assetName => {
-    expect(project.readFile(`targets/watch/Assets.xcassets/${assetName}/Contents.json`)).toMatch(
-      /"(filename|color)"/
-    );
-  }
-);
+test.each([
+  'AppIcon.appiconset',
+  'drop.imageset',
+  'containerBackground.colorset',
+  '$accent.colorset',
+])("the watch's asset catalog has %s", assetName => {
+  expect(project.readFile(`targets/watch/Assets.xcassets/${assetName}/Contents.json`)).toMatch(
+    /"(filename|color)"/
+  );
+});

@@ -57,7 +57,7 @@ describe('a damaged pack archive', () => {
     expect(await state.createPack(createRange('2027-01-04', '2027-01-10'))).toEqual(DAMAGED_DATA);
   });
 
-  test('cannot be untied', async () => {
+  test('cannot be unpacked', async () => {
     const { state } = await launchWithDamagedKey(PACK_KEY);
     expect(await state.restorePackWrappers('damaged')).toEqual(DAMAGED_DATA);
   });

@@ -112,13 +112,13 @@ const listSortedIds = (wrappers: Wrapper[]) => wrappers.map(({ id }) => id).sort
 const readPackedWrappers = (harness: Harness) =>
   harness.state.packs.flatMap(pack => readArchive(harness, pack.id));
 
-test('every wrapper is in exactly one table section or one pack', () =>
+test('every wrapper is in exactly one section or one pack', () =>
   checkAfterEachStep(({ harness, expectedIds }) => {
     const sections = selectWeekSections(harness.state);
-    const tableWrappers = [sections, ...sections.otherSections]
+    const unpackedWrappers = [sections, ...sections.otherSections]
       .flatMap(section => section.days)
       .flatMap(day => day.wrappers);
-    const locatedIds = listSortedIds([...tableWrappers, ...readPackedWrappers(harness)]);
+    const locatedIds = listSortedIds([...unpackedWrappers, ...readPackedWrappers(harness)]);
     expect(locatedIds).toEqual([...expectedIds].sort());
   }));
 

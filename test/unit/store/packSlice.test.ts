@@ -41,7 +41,7 @@ describe('createPack', () => {
     ]);
   });
 
-  test('moves the wrappers from the table to the archive of the pack', async () => {
+  test('moves the unpacked wrappers to the archive of the pack', async () => {
     const harness = await launchJournal(FIVE_WRAPPERS, CLEARING_DAY_TIME);
     const packedWrappers = harness.state.wrappers.map(wrapper => ({ ...wrapper, packId: 'id-1' }));
     await harness.state.createPack(WEEK);
@@ -78,7 +78,7 @@ describe('createPack', () => {
     expect(await state.createPack(WEEK)).toEqual(first);
   });
 
-  test('leaves a wrapper laid after the tie on today, with no second tie', async () => {
+  test('leaves a wrapper created after packing on today, with no second pack', async () => {
     const harness = await launchJournal(FIVE_WRAPPERS, CLEARING_DAY_TIME);
     await harness.state.createPack(WEEK);
     await harness.state.createWrapper(WRAPPER_INPUT);
@@ -149,7 +149,7 @@ describe('createPack after the clearing day changed to Wednesday', () => {
 });
 
 describe('restorePackWrappers', () => {
-  test('returns the wrappers as they were before the tie', async () => {
+  test('returns the wrappers as they were before packing', async () => {
     const harness = await launchJournal(FIVE_WRAPPERS, CLEARING_DAY_TIME);
     const { wrappers } = harness.state;
     await harness.state.restorePackWrappers(getValue(await harness.state.createPack(WEEK)).id);
@@ -184,7 +184,7 @@ describe('restorePackWrappers', () => {
     expect(harness.state.restoredRanges).toEqual([]);
   });
 
-  test('has its restored range removed by the next tie', async () => {
+  test('has its restored range removed by the next pack', async () => {
     const harness = await launchJournal({ packs: [PREVIOUS_PACK] });
     await harness.state.restorePackWrappers('pack');
     await harness.state.createPack(PREVIOUS_WEEK);

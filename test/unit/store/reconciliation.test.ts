@@ -37,7 +37,7 @@ describe('a launch on Jan 27 with wrappers on Jan 5 and Jan 12', () => {
     expect(selectAutoPackedPacks(harness.state)).toEqual([]);
   });
 
-  test('keeps both sections on Feb 10 after Jan 4–10 was untied', async () => {
+  test('keeps both sections on Feb 10 after Jan 4–10 was unpacked', async () => {
     const harness = await launchJournal(TWO_WEEKS, LATE_LAUNCH_TIME);
     await harness.state.restorePackWrappers('id-1');
     await harness.restart('2027-02-10T09:30');
@@ -51,7 +51,7 @@ describe('a launch on Jan 27 with wrappers on Jan 5 and Jan 12', () => {
   });
 });
 
-test('a wrapper laid after the tie joins the pack on the next day, with no notice', async () => {
+test('a wrapper created after packing joins the pack on the next day, with no notice', async () => {
   const wrappers = Array.from({ length: 5 }, () => ({ day: '2027-01-12' }));
   const harness = await launchJournal({ wrappers }, '2027-01-17T18:00');
   await harness.state.createPack(SECOND_WEEK);
@@ -103,7 +103,7 @@ describe('a reconciliation whose commit fails', () => {
     return harness;
   }
 
-  test('does not block the launch, and leaves every wrapper on the table', async () => {
+  test('does not block the launch, and leaves every wrapper unpacked', async () => {
     const { state } = await launchWithRejectedWrites();
     expect([state.status, state.wrappers.length, state.autoPackedIds]).toEqual(['ready', 2, []]);
   });

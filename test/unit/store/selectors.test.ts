@@ -13,7 +13,7 @@ import { createRange, launchJournal } from './storeHarness';
 
 const PREVIOUS_WEEK = createRange('2027-01-04', '2027-01-10');
 const DESCRIPTION = {
-  wrappers: [{ id: 'table', day: '2027-01-11' }],
+  wrappers: [{ id: 'unpacked', day: '2027-01-11' }],
   packs: [
     {
       id: 'newer',
@@ -35,16 +35,16 @@ async function loadWholeJournal() {
 }
 
 test.each([
-  [2, ['table', 'friday']],
-  [9, ['table', 'friday', 'tuesday', 'december']],
+  [2, ['unpacked', 'friday']],
+  [9, ['unpacked', 'friday', 'tuesday', 'december']],
 ])('selectRecentWrappers with limit %i returns %j', async (limit, expectedIds) => {
   const { state } = await loadWholeJournal();
   expect(selectRecentWrappers(state, limit).map(({ id }) => id)).toEqual(expectedIds);
 });
 
-test('selectRecentWrappers returns the table before the history has loaded', async () => {
+test('selectRecentWrappers returns the unpacked wrappers before the history has loaded', async () => {
   const { state } = await launchJournal(DESCRIPTION);
-  expect(selectRecentWrappers(state, 9).map(({ id }) => id)).toEqual(['table']);
+  expect(selectRecentWrappers(state, 9).map(({ id }) => id)).toEqual(['unpacked']);
 });
 
 describe('the count of the current week', () => {
@@ -97,7 +97,7 @@ test('selectPackPreview shows the whole pack once one covers the range', async (
 
 test('selectAllTimeFavourites includes packed wrappers', async () => {
   const harness = await loadWholeJournal();
-  await harness.state.deleteWrapper('table');
+  await harness.state.deleteWrapper('unpacked');
   expect(selectAllTimeFavourites(harness.state).topShape).toBe('bear');
 });
 

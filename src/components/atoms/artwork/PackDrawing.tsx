@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { PAPER_COLORS, type ArtworkColors } from '@styles/artworkColors';
 
-export const THREAD_PATHS = {
+export const BINDING_PATHS = {
   vertical: 'M48 25v58',
   horizontal: 'M10 56h76',
   bow: 'M48 24C30 2 18 24 48 24 78 24 66 2 48 24',
@@ -13,12 +13,12 @@ export function PackDrawing(colors: ArtworkColors): ReactElement {
   return (
     <>
       <PackBoxDrawing {...colors} />
-      <PackThreadDrawing path={Object.values(THREAD_PATHS).join('')} stroke={colors.stroke} />
+      <PackBindingDrawing path={Object.values(BINDING_PATHS).join('')} stroke={colors.stroke} />
     </>
   );
 }
 
-export function PackThreadDrawing({
+export function PackBindingDrawing({
   path,
   stroke,
 }: {

@@ -5,7 +5,7 @@ import { useAppTheme } from '@hooks/useAppTheme';
 
 const LOBE_ANGLES = Array.from({ length: 10 }, (_, index) => (index * Math.PI) / 5);
 
-/** The wax seal on a read-only day. */
+/** The badge on a read-only day. */
 export function ReadOnlyBadge({ size }: { size: number }): ReactElement {
   const { colors } = useAppTheme();
   return (

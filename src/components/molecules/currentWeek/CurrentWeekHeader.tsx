@@ -42,7 +42,7 @@ export function CurrentWeekHeader({
         variant='labelMedium'
         color='onSurfaceVariant'
         maxFontSizeMultiplier={1.3}
-        style={sections.canPackCurrentWeek && styles.besideThread}
+        style={sections.canPackCurrentWeek && styles.besideDragHandle}
       >
         {count > 0 ? t('currentWeek.caption', { range, count }) : range}
       </AppText>
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
   },
-  besideThread: { marginRight: SPACING.xxl },
+  besideDragHandle: { marginRight: SPACING.xxl },
   titleRow: { justifyContent: 'space-between' },
 });

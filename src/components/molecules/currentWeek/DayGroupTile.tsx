@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@components/atoms/AppText';
 import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { ReadOnlyBadge } from '@components/atoms/artwork/ReadOnlyBadge';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { useDayDescription } from '@hooks/useDayDescription';
 import { layoutStyles } from '@styles/layout';
@@ -17,29 +17,33 @@ export const TILE_PADDING_TOP = SPACING.xl;
 const MARK_SIZE = 36;
 
 interface DayGroupTileProps {
-  tableDay: TableDay;
+  sectionDay: SectionDay;
   /** The height kept free for the wrappers that the parent draws above the tile. */
   artworkSize: number;
   onExpand: () => void;
 }
 
-/** The background, seal and caption of a day. It is a button if the day has wrappers. */
-export function DayGroupTile({ tableDay, artworkSize, onExpand }: DayGroupTileProps): ReactElement {
+/** The background, badge and caption of a day. It is a button if the day has wrappers. */
+export function DayGroupTile({
+  sectionDay,
+  artworkSize,
+  onExpand,
+}: DayGroupTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { caption, accessibilityLabel } = useDayDescription(tableDay);
-  const hasWrappers = tableDay.wrappers.length > 0;
+  const { caption, accessibilityLabel } = useDayDescription(sectionDay);
+  const hasWrappers = sectionDay.wrappers.length > 0;
 
   const tileStyle = [
     styles.tile,
-    tableDay.isReadOnly
+    sectionDay.isReadOnly
       ? { backgroundColor: colors.surfaceReadOnly, borderColor: colors.surfaceReadOnly }
       : [styles.futureTile, { borderColor: colors.outlineVariant }],
   ];
   const content = (
     <>
       <View style={[layoutStyles.centered, { height: artworkSize }]}>
-        {!hasWrappers && <DayStatusMark tableDay={tableDay} />}
+        {!hasWrappers && <DayStatusMark sectionDay={sectionDay} />}
       </View>
       <AppText
         variant='labelMedium'
@@ -49,12 +53,12 @@ export function DayGroupTile({ tableDay, artworkSize, onExpand }: DayGroupTilePr
       >
         {caption}
       </AppText>
-      {tableDay.isReadOnly && (
+      {sectionDay.isReadOnly && (
         <View style={styles.readOnlyBadge}>
           <ReadOnlyBadge size={ICON_SIZE.md} />
         </View>
       )}
-      {tableDay.isPacked && hasWrappers && (
+      {sectionDay.isPacked && hasWrappers && (
         <View style={styles.packBadge}>
           <PackArtwork flavour={null} size={ICON_SIZE.md} />
         </View>
@@ -78,19 +82,19 @@ export function DayGroupTile({ tableDay, artworkSize, onExpand }: DayGroupTilePr
   );
 }
 
-/** A pack, the ring of a bare day, or else the date of a day before the first use or to come. */
-function DayStatusMark({ tableDay }: { tableDay: TableDay }): ReactElement {
+/** A pack, the ring of an empty day, or else the date of a day before the first use or to come. */
+function DayStatusMark({ sectionDay }: { sectionDay: SectionDay }): ReactElement {
   const { colors } = useAppTheme();
 
-  if (tableDay.isPacked) {
+  if (sectionDay.isPacked) {
     return <PackArtwork flavour={null} size={MARK_SIZE} />;
   }
-  if (tableDay.isEmpty) {
+  if (sectionDay.isEmpty) {
     return <View style={[styles.emptyMark, { borderColor: colors.outline }]} />;
   }
   return (
     <AppText variant='titleMedium' color='onSurfaceVariant' maxFontSizeMultiplier={1.4}>
-      {formatDay(tableDay.day, 'dayOfMonth')}
+      {formatDay(sectionDay.day, 'dayOfMonth')}
     </AppText>
   );
 }

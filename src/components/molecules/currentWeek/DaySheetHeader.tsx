@@ -6,7 +6,7 @@ import { AppIconButton } from '@components/atoms/AppIconButton';
 import { AppText } from '@components/atoms/AppText';
 import { ReadOnlyBadge } from '@components/atoms/artwork/ReadOnlyBadge';
 import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
@@ -17,14 +17,14 @@ const BADGE_SIZE = 32;
 
 interface DaySheetHeaderProps {
   title: string;
-  tableDay: TableDay;
+  sectionDay: SectionDay;
   onClose: () => void;
 }
 
-export function DaySheetHeader({ title, tableDay, onClose }: DaySheetHeaderProps): ReactElement {
+export function DaySheetHeader({ title, sectionDay, onClose }: DaySheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { day, isToday, isReadOnly } = tableDay;
+  const { day, isToday, isReadOnly } = sectionDay;
   const backgroundColor = isReadOnly ? colors.surfaceDisabled : colors.primaryContainer;
   const textColor = isReadOnly ? 'onSurface' : 'onPrimaryContainer';
   const dateCaption = t(

@@ -13,7 +13,7 @@ const PARTICLES = [
   { flavour: 'cherry', left: '88%', top: 35, rotate: '35deg' },
 ] as const;
 
-/** Still sprinkles that decorate the free width of today's header. */
+/** Still particles that decorate the free width of today's header. */
 export function HeaderParticles(): ReactElement {
   return (
     <View aria-hidden style={styles.area}>

@@ -13,17 +13,17 @@ import { useReducedMotion } from '@hooks/useReducedMotion';
 import { BOUNCY_SPRING, DRAG_ACTIVATION_DISTANCE } from '@styles/motion';
 import { MIN_TOUCH_TARGET, SPACING } from '@styles/spacing';
 
-/** The finger's downward distance that activates the handle on release. */
+/** The pointer's downward distance that activates the handle on release. */
 const ACTIVATION_DISTANCE = 96;
-/** The handle approaches this distance however far the finger moves. */
+/** The handle approaches this distance however far the pointer moves. */
 const MAX_STRETCH = 180;
 /** Reaches the top of the screen at full stretch. */
-const THREAD_LENGTH = 320;
+const LINE_LENGTH = 320;
 const KNOB_SIZE = 40;
 const KNOB_CENTER = KNOB_SIZE / 2;
 const KNOB_HOLES = [-3.5, 3.5].flatMap(x => [-3.5, 3.5].map(y => ({ x, y })));
 
-/** A button on a thread that hangs from the top of the screen. A pull or a tap activates it. */
+/** A button on a line that hangs from the top of the screen. A pull or a tap activates it. */
 export function PackDragHandle({ onActivate }: { onActivate: () => void }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -80,15 +80,15 @@ export function PackDragHandle({ onActivate }: { onActivate: () => void }): Reac
         </Animated.View>
         <Animated.View testID='pack-drag-handle-knob' style={[styles.knob, stretchStyle]}>
           <Animated.View style={[styles.halo, { borderColor: colors.primary }, readyStyle]} />
-          <View style={styles.thread}>
-            <Svg aria-hidden width={4} height={THREAD_LENGTH}>
+          <View style={styles.line}>
+            <Svg aria-hidden width={4} height={LINE_LENGTH}>
               <G strokeWidth={3}>
-                <Line x1={2} x2={2} y1={0} y2={THREAD_LENGTH} stroke={colors.primary} />
+                <Line x1={2} x2={2} y1={0} y2={LINE_LENGTH} stroke={colors.primary} />
                 <Line
                   x1={2}
                   x2={2}
                   y1={0}
-                  y2={THREAD_LENGTH}
+                  y2={LINE_LENGTH}
                   stroke={colors.primaryContainer}
                   strokeDasharray='3 6'
                 />
@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
   text: { textAlign: 'right' },
   knob: { width: KNOB_SIZE, height: KNOB_SIZE, pointerEvents: 'none' },
   halo: { position: 'absolute', inset: -4, borderRadius: KNOB_SIZE, borderWidth: 2 },
-  thread: { position: 'absolute', bottom: KNOB_SIZE - 3, left: KNOB_CENTER - 2 },
+  line: { position: 'absolute', bottom: KNOB_SIZE - 3, left: KNOB_CENTER - 2 },
 });

@@ -31,7 +31,7 @@ interface ParticleAnimationProps {
   progress: SharedValue<number>;
 }
 
-/** Sprinkles that fall over the screen and fade. Under reduce-motion they only fade. */
+/** Particles that fall over the screen and fade. Under reduce-motion they only fade. */
 export function ParticleAnimation({ progress }: ParticleAnimationProps): ReactElement {
   return (
     <View aria-hidden testID='particle-animation' style={styles.layer}>

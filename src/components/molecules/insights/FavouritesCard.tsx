@@ -4,17 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import { useAppTheme } from '@hooks/useAppTheme';
-import type { Favourites } from '@hooks/useInsights';
+import type { FavouriteSummary } from '@hooks/useInsights';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@hooks/useIsNarrowScreen';
 import { layoutStyles } from '@styles/layout';
 import { RADIUS, SPACING } from '@styles/spacing';
 
-import { CrystalBall } from './CrystalBall';
+import { FavouriteArtwork } from './FavouriteArtwork';
 import { LoadingPlaceholder } from './LoadingPlaceholder';
 
 /** `favourites` is `null` while the history is loading. */
-export function FavouritesCard({ favourites }: { favourites: Favourites | null }): ReactElement {
+export function FavouritesCard({
+  favourites,
+}: {
+  favourites: FavouriteSummary | null;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
@@ -29,7 +33,7 @@ export function FavouritesCard({ favourites }: { favourites: Favourites | null }
         { backgroundColor: colors.primaryContainer },
       ]}
     >
-      <CrystalBall wrapper={wrapper} size={isNarrowScreen ? 96 : 124} />
+      <FavouriteArtwork wrapper={wrapper} size={isNarrowScreen ? 96 : 124} />
       <View style={[styles.text, !isLargeText && layoutStyles.fill]}>
         <AppText role='heading' variant='labelMedium' color='onPrimaryContainer'>
           {t('insights.favourites.label')}

@@ -23,7 +23,7 @@ export function PacksScene(): ReactElement {
         <PackArtwork flavour='cherry' size={148} />
       </SceneItem>
       <SceneItem x={30} y={156}>
-        <View style={[styles.drawer, { backgroundColor: colors.surface }]}>
+        <View style={[styles.container, { backgroundColor: colors.surface }]}>
           <View
             style={[
               layoutStyles.fill,
@@ -41,7 +41,7 @@ export function PacksScene(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  drawer: {
+  container: {
     width: 280,
     height: 78,
     padding: SPACING.sm,

@@ -5,15 +5,15 @@ import Svg from 'react-native-svg';
 
 import {
   PackBoxDrawing,
-  PackThreadDrawing,
-  THREAD_PATHS,
+  PackBindingDrawing,
+  BINDING_PATHS,
 } from '@components/atoms/artwork/PackDrawing';
 import { ARTWORK_VIEW_BOX } from '@components/atoms/artwork/WrapperArtwork';
 import { usePackColors } from '@hooks/usePackColors';
 import type { Flavour } from '@schemas/wrapper';
 
 import { getSquareFrame } from '../weekSummary/chartLayout';
-import { DRAWER_CENTER_Y } from './AnimatedDrawer';
+import { CONTAINER_CENTER_Y } from './AnimatedPackContainer';
 import { getPhaseProgress, PHASES, type AnimationLayerProps, type Phase } from './packTimeline';
 
 const PACK_SIZE = 190;
@@ -32,7 +32,7 @@ export function AnimatedPack({
   const packStyle = useAnimatedStyle(() => {
     const showProgress = getPhaseProgress(elapsedMs.get(), PHASES.showBox);
     const dropProgress = getPhaseProgress(elapsedMs.get(), PHASES.dropPack);
-    const dropDistance = DRAWER_CENTER_Y - PACK_CENTER.y;
+    const dropDistance = CONTAINER_CENTER_Y - PACK_CENTER.y;
     return {
       opacity: Math.min(2 * showProgress, 1),
       transform: [
@@ -49,14 +49,14 @@ export function AnimatedPack({
       <Svg width={layerProps.size} height={layerProps.size} viewBox={ARTWORK_VIEW_BOX}>
         <PackBoxDrawing {...colors} />
       </Svg>
-      <GrowingLayer {...layerProps} phase={PHASES.verticalThread} axis='y' origin='50% 87%'>
-        <PackThreadDrawing path={THREAD_PATHS.vertical} stroke={colors.stroke} />
+      <GrowingLayer {...layerProps} phase={PHASES.verticalBinding} axis='y' origin='50% 87%'>
+        <PackBindingDrawing path={BINDING_PATHS.vertical} stroke={colors.stroke} />
       </GrowingLayer>
-      <GrowingLayer {...layerProps} phase={PHASES.horizontalThread} axis='x' origin='10% 50%'>
-        <PackThreadDrawing path={THREAD_PATHS.horizontal} stroke={colors.stroke} />
+      <GrowingLayer {...layerProps} phase={PHASES.horizontalBinding} axis='x' origin='10% 50%'>
+        <PackBindingDrawing path={BINDING_PATHS.horizontal} stroke={colors.stroke} />
       </GrowingLayer>
       <GrowingLayer {...layerProps} phase={PHASES.bow} axis='both' origin='50% 25%'>
-        <PackThreadDrawing path={THREAD_PATHS.bow} stroke={colors.stroke} />
+        <PackBindingDrawing path={BINDING_PATHS.bow} stroke={colors.stroke} />
       </GrowingLayer>
     </Animated.View>
   );

@@ -11,12 +11,12 @@ import { formatDayRange } from '@translations/dateFormats';
 import { ChartCaption } from '../weekSummary/ChartCaption';
 import { CHART_GRID_SIZE, getWrapperPlacements } from '../weekSummary/chartLayout';
 import { WeekSummaryChart } from '../weekSummary/WeekSummaryChart';
-import { AnimatedDrawer } from './AnimatedDrawer';
+import { AnimatedPackContainer } from './AnimatedPackContainer';
 import { AnimatedPack } from './AnimatedPack';
 import { GatheringWrapper } from './GatheringWrapper';
 import { getPhaseProgress, PACK_ANIMATION_DURATION_MS, PHASES } from './packTimeline';
 
-/** The chart, and the drawer's cabinet below it, in the units of the chart's grid. */
+/** The chart, and the container's cabinet below it, in the units of the chart's grid. */
 const SCENE_HEIGHT = 490;
 
 interface PackAnimationProps {
@@ -75,9 +75,9 @@ export function PackAnimation({ summary, chartSize, onEnd }: PackAnimationProps)
             scale={scale}
           />
         ))}
-        <AnimatedDrawer elapsedMs={elapsedMs} scale={scale}>
+        <AnimatedPackContainer elapsedMs={elapsedMs} scale={scale}>
           <AnimatedPack flavour={summary.topFlavour} elapsedMs={elapsedMs} scale={scale} />
-        </AnimatedDrawer>
+        </AnimatedPackContainer>
       </Animated.View>
     </View>
   );

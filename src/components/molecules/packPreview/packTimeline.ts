@@ -9,13 +9,13 @@ export const PHASES = {
   hideChart: [150, 600],
   centerScene: [150, 900],
   showBox: [430, 720],
-  verticalThread: [720, 920],
-  horizontalThread: [860, 1060],
+  verticalBinding: [720, 920],
+  horizontalBinding: [860, 1060],
   bow: [1020, 1240],
-  showDrawer: [560, 960],
-  openDrawer: [1060, 1400],
+  showContainer: [560, 960],
+  openContainer: [1060, 1400],
   dropPack: [1360, 1860],
-  closeDrawer: [1900, 2200],
+  closeContainer: [1900, 2200],
   showTitle: [1860, 2160],
 } satisfies Record<string, Phase>;
 

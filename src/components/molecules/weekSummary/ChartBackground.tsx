@@ -23,7 +23,7 @@ interface ChartBackgroundProps {
   rimColor: ColorRole;
 }
 
-/** The plate, with one sector for each of `days` and a dashed ring in each empty one. */
+/** The circle, with one sector for each of `days` and a dashed ring in each empty one. */
 export function ChartBackground({ days, size, rimColor }: ChartBackgroundProps): ReactElement {
   const { colors } = useAppTheme();
   const center = CHART_GRID_SIZE / 2;

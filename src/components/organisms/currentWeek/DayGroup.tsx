@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { DayGroupTile, TILE_PADDING_TOP } from '@components/molecules/currentWeek/DayGroupTile';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
 import { useDayLongPressGesture } from '@hooks/useDayLongPressGesture';
 import { useReducedMotion } from '@hooks/useReducedMotion';
@@ -28,20 +28,20 @@ const STACK_TRANSITION = {
 } as const;
 
 interface DayGroupProps {
-  tableDay: TableDay;
+  sectionDay: SectionDay;
   width: DimensionValue;
 }
 
 /** A day other than today: its last wrappers in a stack, or the reason that it has none. */
-export function DayGroup({ tableDay, width }: DayGroupProps): ReactElement {
+export function DayGroup({ sectionDay, width }: DayGroupProps): ReactElement {
   const { viewFrames, expandDay } = useCurrentWeekInteractions();
-  const longPressGesture = useDayLongPressGesture(tableDay);
+  const longPressGesture = useDayLongPressGesture(sectionDay);
   const isMotionReduced = useReducedMotion();
   const windowWidth = useWindowDimensions().width;
   const [flippedWrapperId, setFlippedWrapperId] = useState<string | null>(null);
-  const { day } = tableDay;
+  const { day } = sectionDay;
   const size = windowWidth < LARGE_WRAPPER_MIN_WINDOW_WIDTH ? MIN_TOUCH_TARGET : LARGE_WRAPPER_SIZE;
-  const stackedWrappers = tableDay.wrappers.slice(-MAX_STACK_SIZE);
+  const stackedWrappers = sectionDay.wrappers.slice(-MAX_STACK_SIZE);
 
   return (
     <View
@@ -52,7 +52,11 @@ export function DayGroup({ tableDay, width }: DayGroupProps): ReactElement {
     >
       <GestureDetector gesture={longPressGesture}>
         <View testID='long-press-area' collapsable={false} style={styles.group}>
-          <DayGroupTile tableDay={tableDay} artworkSize={size} onExpand={() => expandDay(day)} />
+          <DayGroupTile
+            sectionDay={sectionDay}
+            artworkSize={size}
+            onExpand={() => expandDay(day)}
+          />
           {stackedWrappers.map((wrapper, index) => {
             const isFlipped = wrapper.id === flippedWrapperId;
             const stepCount = index - (stackedWrappers.length - 1) / 2;
@@ -72,7 +76,7 @@ export function DayGroup({ tableDay, width }: DayGroupProps): ReactElement {
               >
                 <DraggableWrapper
                   wrapper={wrapper}
-                  tableDay={tableDay}
+                  sectionDay={sectionDay}
                   size={size}
                   isFlipped={isFlipped}
                   onFlip={() => setFlippedWrapperId(isFlipped ? null : wrapper.id)}

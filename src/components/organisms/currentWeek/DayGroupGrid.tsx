@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 
 import { DAY_GROUP_PADDING, DayGroup } from './DayGroup';
 
-export function DayGroupGrid({ tableDays }: { tableDays: TableDay[] }): ReactElement {
+export function DayGroupGrid({ sectionDays }: { sectionDays: SectionDay[] }): ReactElement {
   const groupWidth = useIsLargeText() ? '50%' : '33.3%';
 
   return (
     <View style={styles.grid}>
-      {tableDays.map(tableDay => (
-        <DayGroup key={tableDay.day} tableDay={tableDay} width={groupWidth} />
+      {sectionDays.map(sectionDay => (
+        <DayGroup key={sectionDay.day} sectionDay={sectionDay} width={groupWidth} />
       ))}
     </View>
   );

@@ -11,7 +11,7 @@ import Animated, {
 
 import { AppIcon } from '@components/atoms/AppIcon';
 import { DayPartLabel } from '@components/molecules/currentWeek/DayPartLabel';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { useCurrentDayPart } from '@hooks/useCurrentDayPart';
 import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
@@ -37,18 +37,18 @@ function getWrapperSize(windowWidth: number): number {
 }
 
 interface DayPartRowProps {
-  tableDay: TableDay;
+  sectionDay: SectionDay;
   part: DayPart;
 }
 
-export function DayPartRow({ tableDay, part }: DayPartRowProps): ReactElement {
+export function DayPartRow({ sectionDay, part }: DayPartRowProps): ReactElement {
   const { colors } = useAppTheme();
   const { drag, viewFrames } = useCurrentWeekInteractions();
   const { dropPreview } = drag;
   const currentPart = useCurrentDayPart();
   const isLargeText = useIsLargeText();
   const size = getWrapperSize(useWindowDimensions().width);
-  const wrappers = tableDay.wrappers.filter(wrapper => wrapper.part === part);
+  const wrappers = sectionDay.wrappers.filter(wrapper => wrapper.part === part);
 
   const isTarget = useDerivedValue(() => dropPreview.get()?.part === part);
   const tintStyle = useAnimatedStyle(() => ({
@@ -91,7 +91,7 @@ export function DayPartRow({ tableDay, part }: DayPartRowProps): ReactElement {
             </View>
           )}
           {wrappers.map(wrapper => (
-            <DayPartItem key={wrapper.id} wrapper={wrapper} tableDay={tableDay} size={size} />
+            <DayPartItem key={wrapper.id} wrapper={wrapper} sectionDay={sectionDay} size={size} />
           ))}
         </View>
       </View>

@@ -13,7 +13,7 @@ import Animated, {
 
 import { AppIcon, DAY_PART_ICONS } from '@components/atoms/AppIcon';
 import { SectionLabel } from '@components/atoms/SectionLabel';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import type { DayPart } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
@@ -30,11 +30,11 @@ const DEGREES_PER_ROW = 3;
 /** Rows after this index start as far from their position as the row at this index does. */
 const MAX_ANIMATED_INDEX = 8;
 
-/** The wrappers of one day by part. The rows start as one stack and spread out like a fan. */
-export function DayWrapperList({ tableDay }: { tableDay: TableDay }): ReactElement {
+/** The wrappers of one day by part. The rows start as one stack and spread out. */
+export function DayWrapperList({ sectionDay }: { sectionDay: SectionDay }): ReactElement {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(isMotionReduced ? 1 : 0);
-  const { wrappers } = tableDay;
+  const { wrappers } = sectionDay;
 
   useEffect(() => {
     progress.set(
@@ -52,7 +52,7 @@ export function DayWrapperList({ tableDay }: { tableDay: TableDay }): ReactEleme
             <PartLabel part={wrapper.part} progress={progress} />
           )}
           <ExpandingRow index={Math.min(index, MAX_ANIMATED_INDEX)} progress={progress}>
-            <DayWrapperRow wrapper={wrapper} tableDay={tableDay} />
+            <DayWrapperRow wrapper={wrapper} sectionDay={sectionDay} />
           </ExpandingRow>
         </Fragment>
       ))}

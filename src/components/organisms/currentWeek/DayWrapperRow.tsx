@@ -10,7 +10,7 @@ import { getWrapperRotation } from '@components/atoms/artwork/getWrapperRotation
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
 import { SwipeToDelete } from '@components/molecules/currentWeek/SwipeToDelete';
 import { ToolbarButton } from '@components/molecules/currentWeek/ToolbarButton';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useServices } from '@hooks/useServices';
@@ -26,10 +26,10 @@ const NO_BREAK_SPACE = '\u00A0';
 
 interface DayWrapperRowProps {
   wrapper: Wrapper;
-  tableDay: TableDay;
+  sectionDay: SectionDay;
 }
 
-export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactElement {
+export function DayWrapperRow({ wrapper, sectionDay }: DayWrapperRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -45,7 +45,7 @@ export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactE
   return (
     <SwipeToDelete
       gestureTestId={`wrapper-swipe-${id}`}
-      isEnabled={!tableDay.isReadOnly}
+      isEnabled={!sectionDay.isReadOnly}
       onDelete={() => deleteWrapper(wrapper)}
     >
       <View style={[styles.row, !isLargeText && styles.inlineRow]}>
@@ -58,7 +58,7 @@ export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactE
             flavour={wrapper.flavour}
             size={48}
             rotationDegrees={getWrapperRotation(id)}
-            isReadOnly={tableDay.isReadOnly}
+            isReadOnly={sectionDay.isReadOnly}
           />
           <View style={layoutStyles.fill}>
             <AppText variant='tagLarge'>{tag}</AppText>
@@ -68,7 +68,7 @@ export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactE
           </View>
         </View>
         <View style={styles.buttons}>
-          {tableDay.isToday && (
+          {sectionDay.isToday && (
             <>
               <AppIconButton
                 icon='pencil-outline'
@@ -84,7 +84,7 @@ export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactE
               />
             </>
           )}
-          {tableDay.isFuture && (
+          {sectionDay.isFuture && (
             <AppIconButton
               icon='trash-can-outline'
               color='onSurfaceVariant'
@@ -94,7 +94,7 @@ export function DayWrapperRow({ wrapper, tableDay }: DayWrapperRowProps): ReactE
           )}
         </View>
       </View>
-      {tableDay.isToday && areOptionsVisible && (
+      {sectionDay.isToday && areOptionsVisible && (
         <View style={[styles.options, { backgroundColor: colors.surfaceVariant }]}>
           {DAY_PARTS.filter(part => part !== wrapper.part).map(part => (
             <ToolbarButton

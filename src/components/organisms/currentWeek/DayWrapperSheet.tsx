@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DaySheetHeader } from '@components/molecules/currentWeek/DaySheetHeader';
 import { ToastOutlet } from '@components/molecules/ToastOutlet';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
@@ -21,14 +21,14 @@ const TOAST_CLEARANCE = 72;
 
 interface DayWrapperSheetProps {
   /** Stays set while the sheet fades out. */
-  tableDay: TableDay | undefined;
+  sectionDay: SectionDay | undefined;
   isVisible: boolean;
   onDismiss: () => void;
 }
 
 /** Part of the screen instead of a portal, so that it can navigate and show the Undo toast. */
 export function DayWrapperSheet({
-  tableDay,
+  sectionDay,
   isVisible,
   onDismiss,
 }: DayWrapperSheetProps): ReactElement {
@@ -39,7 +39,7 @@ export function DayWrapperSheet({
   // A visible modal takes Android's back button, also from a screen that is pushed above it.
   const isFocused = useIsFocused();
   const title =
-    tableDay && !tableDay.isToday ? formatDay(tableDay.day, 'weekday') : t('common.today');
+    sectionDay && !sectionDay.isToday ? formatDay(sectionDay.day, 'weekday') : t('common.today');
   useAnnouncement(isVisible ? title : null);
 
   return (
@@ -49,7 +49,7 @@ export function DayWrapperSheet({
       overlayAccessibilityLabel={t('currentWeek.list.dismiss')}
       style={styles.modal}
     >
-      {tableDay && (
+      {sectionDay && (
         <View
           role='dialog'
           aria-label={title}
@@ -58,12 +58,12 @@ export function DayWrapperSheet({
             { maxHeight, backgroundColor: colors.surface, paddingBottom: insets.bottom },
           ]}
         >
-          <DaySheetHeader title={title} tableDay={tableDay} onClose={onDismiss} />
+          <DaySheetHeader title={title} sectionDay={sectionDay} onClose={onDismiss} />
           <View style={layoutStyles.shrink}>
             <ScrollView
-              contentContainerStyle={tableDay.isReadOnly ? styles.list : styles.editableList}
+              contentContainerStyle={sectionDay.isReadOnly ? styles.list : styles.editableList}
             >
-              <DayWrapperList tableDay={tableDay} />
+              <DayWrapperList sectionDay={sectionDay} />
             </ScrollView>
             {isVisible && <ToastOutlet />}
           </View>

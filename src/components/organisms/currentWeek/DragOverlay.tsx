@@ -34,7 +34,7 @@ interface DragOverlayProps {
 export function DragOverlay({ activeDrag, scroll }: DragOverlayProps): ReactElement {
   const { drag, viewFrames } = useCurrentWeekInteractions();
   const { translation, clearDrag } = drag;
-  const { wrapper, tableDay, size, isReleased } = activeDrag;
+  const { wrapper, sectionDay, size, isReleased } = activeDrag;
   const { origin } = activeDrag.geometry;
   const isMotionReduced = useReducedMotion();
   const liftProgress = useSharedValue(0);
@@ -91,7 +91,7 @@ export function DragOverlay({ activeDrag, scroll }: DragOverlayProps): ReactElem
         flavour={wrapper.flavour}
         size={size}
         rotationDegrees={getWrapperRotation(wrapper.id)}
-        isReadOnly={tableDay.isReadOnly}
+        isReadOnly={sectionDay.isReadOnly}
       />
     </Animated.View>
   );

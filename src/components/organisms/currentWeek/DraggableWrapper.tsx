@@ -35,10 +35,10 @@ interface DraggableWrapperProps extends DragSource {
   onFlip: () => void;
 }
 
-/** Stays in its row during a drag, while `DragOverlay` draws the copy that follows the finger. */
+/** Stays in its row during a drag, while `DragOverlay` draws the copy that follows the pointer. */
 export function DraggableWrapper({
   wrapper,
-  tableDay,
+  sectionDay,
   size,
   isFlipped,
   onFlip,
@@ -46,8 +46,8 @@ export function DraggableWrapper({
   const { drag, viewFrames, highlightOffset, shakeProgress, createdWrapperId } =
     useCurrentWeekInteractions();
   const isMotionReduced = useReducedMotion();
-  const panGesture = useWrapperPanGesture({ wrapper, tableDay, size });
-  const accessibilityProps = useWrapperAccessibilityActions(wrapper, tableDay);
+  const panGesture = useWrapperPanGesture({ wrapper, sectionDay, size });
+  const accessibilityProps = useWrapperAccessibilityActions(wrapper, sectionDay);
   const isDragged = drag.activeDrag?.wrapper.id === wrapper.id;
   const isCreated = createdWrapperId === wrapper.id;
   const jiggleDirection = getWrapperRotation(wrapper.id) < 0 ? -1 : 1;
@@ -90,8 +90,8 @@ export function DraggableWrapper({
             size={size}
             isFlipped={isFlipped}
             onFlip={onFlip}
-            isReadOnly={tableDay.isReadOnly}
-            hasCompactTag={!tableDay.isToday}
+            isReadOnly={sectionDay.isReadOnly}
+            hasCompactTag={!sectionDay.isToday}
             highlightOffset={highlightOffset}
             {...accessibilityProps}
           />

@@ -50,7 +50,7 @@ export function OtherWeekSection({ section, today, onPack }: OtherWeekSectionPro
           />
         )}
       </View>
-      <DayGroupGrid tableDays={section.days.filter(({ wrappers }) => wrappers.length > 0)} />
+      <DayGroupGrid sectionDays={section.days.filter(({ wrappers }) => wrappers.length > 0)} />
     </View>
   );
 }

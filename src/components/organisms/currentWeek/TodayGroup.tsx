@@ -9,7 +9,7 @@ import { AppText } from '@components/atoms/AppText';
 import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
 import { EmptyWeekMessage } from '@components/molecules/currentWeek/EmptyWeekMessage';
 import { HeaderParticles } from '@components/molecules/currentWeek/HeaderParticles';
-import type { TableDay } from '@domain/weekSections';
+import type { SectionDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
 import { useDayLongPressGesture } from '@hooks/useDayLongPressGesture';
@@ -22,18 +22,22 @@ import { BAR_MAX_FONT_SCALE } from '@styles/typography';
 import { DayPartRow } from './DayPartRow';
 
 interface TodayGroupProps {
-  tableDay: TableDay;
+  sectionDay: SectionDay;
   isWeekEmpty: boolean;
   isWeekPacked: boolean;
 }
 
-export function TodayGroup({ tableDay, isWeekEmpty, isWeekPacked }: TodayGroupProps): ReactElement {
+export function TodayGroup({
+  sectionDay,
+  isWeekEmpty,
+  isWeekPacked,
+}: TodayGroupProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { expandDay } = useCurrentWeekInteractions();
-  const longPressGesture = useDayLongPressGesture(tableDay);
+  const longPressGesture = useDayLongPressGesture(sectionDay);
   const isLargeText = useIsLargeText();
-  const count = tableDay.wrappers.length;
+  const count = sectionDay.wrappers.length;
 
   return (
     <GestureDetector gesture={longPressGesture}>
@@ -55,7 +59,7 @@ export function TodayGroup({ tableDay, isWeekEmpty, isWeekPacked }: TodayGroupPr
           >
             {t('common.today')}
           </AppText>
-          {tableDay.isPacked && !isWeekPacked && (
+          {sectionDay.isPacked && !isWeekPacked && (
             <View accessible role='img' aria-label={t('currentWeek.day.packed')}>
               <AppIcon name='gift-outline' size={ICON_SIZE.md} color='onPrimaryContainer' />
             </View>
@@ -65,7 +69,7 @@ export function TodayGroup({ tableDay, isWeekEmpty, isWeekPacked }: TodayGroupPr
             <Pressable
               role='button'
               aria-label={t('currentWeek.day.expandToday', { count })}
-              onPress={() => expandDay(tableDay.day)}
+              onPress={() => expandDay(sectionDay.day)}
               style={({ pressed }) => [styles.expandButton, pressed && styles.pressed]}
             >
               <AppText
@@ -87,7 +91,7 @@ export function TodayGroup({ tableDay, isWeekEmpty, isWeekPacked }: TodayGroupPr
           DAY_PARTS.map((part, index) => (
             <Fragment key={part}>
               {index > 0 && <DashedDivider color={colors.outlineVariant} />}
-              <DayPartRow tableDay={tableDay} part={part} />
+              <DayPartRow sectionDay={sectionDay} part={part} />
             </Fragment>
           ))
         )}

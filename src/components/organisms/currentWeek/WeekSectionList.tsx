@@ -63,14 +63,14 @@ export function WeekSectionList({
           {currentDay && (
             <TodayGroup
               key={today}
-              tableDay={currentDay}
+              sectionDay={currentDay}
               isWeekEmpty={sections.wrapperCount === 0}
               isWeekPacked={sections.isPacked}
             />
           )}
           <CharmNotice />
           <SectionDivider label={t('currentWeek.otherDaysLabel')} />
-          <DayGroupGrid tableDays={sections.days.filter(({ isToday }) => !isToday)} />
+          <DayGroupGrid sectionDays={sections.days.filter(({ isToday }) => !isToday)} />
           {sections.otherSections.map(section => (
             <OtherWeekSection
               key={section.range.startDay}

@@ -15,7 +15,7 @@ import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';
 import { BAR_MAX_FONT_SCALE } from '@styles/typography';
 
-/** Names the charms that were just earned, until it is closed or the Oracle has shown them. */
+/** Names the charms that were just earned, until it is closed or the insights screen has shown them. */
 export function CharmNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -21,7 +21,7 @@ export function BackupImportDialog({
   step,
   isVisible,
   pickBackup,
-  restoreBackup,
+  confirmImport,
   closeImport,
 }: BackupImport): ReactElement {
   const { t } = useTranslation();
@@ -137,7 +137,7 @@ export function BackupImportDialog({
               </AppText>
             </>
           ),
-          ...getChoiceProps(t('common.cancel'), t('backup.import.confirm'), restoreBackup),
+          ...getChoiceProps(t('common.cancel'), t('backup.import.confirm'), confirmImport),
         };
       case 'restoring':
         return getProgressContent('restoring', step.completedFraction);
@@ -145,7 +145,7 @@ export function BackupImportDialog({
         return {
           title: t('backup.import.interruptedTitle'),
           message: t('backup.import.interruptedMessage'),
-          ...getChoiceProps(t('common.close'), t('common.retry'), restoreBackup),
+          ...getChoiceProps(t('common.close'), t('common.retry'), confirmImport),
         };
       case 'restored':
         return getResultContent(step);

@@ -4,7 +4,7 @@ import { PickBackupContext, useBackupImport } from '@hooks/useBackupImport';
 
 import { BackupImportDialog } from './BackupImportDialog';
 
-/** Belongs above the navigator: the first batch of a restore on a fresh install unmounts Welcome. */
+/** Belongs above the navigator: the first batch of a restore on a fresh install unmounts onboarding. */
 export function BackupImportHost({ children }: PropsWithChildren): ReactElement {
   const backupImport = useBackupImport();
 

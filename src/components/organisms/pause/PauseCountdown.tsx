@@ -19,7 +19,7 @@ export function PauseCountdown({ pause, onFinish }: PauseCountdownProps): ReactE
   const { t } = useTranslation();
   const isExpired = useIsPauseExpired(pause);
 
-  // "I held" is added above the other buttons, so none of them moves under a finger.
+  // "I held" is added above the other buttons, so none of them moves under a pointer.
   return (
     <PauseTemplate
       title={t(isExpired ? 'pause.finished.title' : 'pause.running.title')}

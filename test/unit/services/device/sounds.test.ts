@@ -11,12 +11,12 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
 }));
 jest.mock('@assets/sounds/crinkle.wav', () => 'crinkle.wav');
-jest.mock('@assets/sounds/rattle.wav', () => 'rattle.wav');
+jest.mock('@assets/sounds/shake.wav', () => 'shake.wav');
 jest.mock('@assets/sounds/rustle.wav', () => 'rustle.wav');
 
 beforeEach(() => jest.clearAllMocks());
 
-test.each(['crinkle', 'rustle', 'rattle'] as const)('%s plays its bundled file', async name => {
+test.each(['crinkle', 'rustle', 'shake'] as const)('%s plays its bundled file', async name => {
   createDeviceSounds().playSound(name);
   await flushPromises();
 
@@ -45,8 +45,8 @@ test('nothing plays when the audio mode cannot be set', async () => {
 test('a replay rewinds the same player', async () => {
   const sounds = createDeviceSounds();
 
-  sounds.playSound('rattle');
-  sounds.playSound('rattle');
+  sounds.playSound('shake');
+  sounds.playSound('shake');
   await flushPromises();
 
   expect(createAudioPlayer).toHaveBeenCalledTimes(1);

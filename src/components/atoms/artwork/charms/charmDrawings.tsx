@@ -7,7 +7,7 @@ import type { ArtworkColors } from '@styles/artworkColors';
 
 import { DropDrawing } from '../DropDrawing';
 import { HourglassDrawing } from '../HourglassDrawing';
-import { PackBoxDrawing, THREAD_PATHS } from '../PackDrawing';
+import { PackBoxDrawing, BINDING_PATHS } from '../PackDrawing';
 
 interface CharmDrawingProps {
   getColors: (flavour: Flavour) => ArtworkColors;
@@ -84,7 +84,7 @@ function FourPacksDrawing({ getColors }: CharmDrawingProps): ReactElement {
         <G key={flavour} transform={`translate(${x} ${y}) scale(0.47)`}>
           <PackBoxDrawing {...getColors(flavour)} />
           <Path
-            d={Object.values(THREAD_PATHS).join('')}
+            d={Object.values(BINDING_PATHS).join('')}
             fill='none'
             stroke={getColors(flavour).stroke}
             strokeWidth={4.5}

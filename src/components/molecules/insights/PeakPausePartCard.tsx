@@ -12,39 +12,46 @@ import { ICON_SIZE, SPACING } from '@styles/spacing';
 
 import { CHART_HEIGHT, StatisticCard, type Statistic } from './StatisticCard';
 
-type Forecast = PauseInsights['forecast'];
+type RecentPauses = PauseInsights['recentPauses'];
 
 const BAR_RADIUS = 7;
 const MAX_BAR_HEIGHT = CHART_HEIGHT - ICON_SIZE.sm - SPACING.xs;
 
-function describeForecast(t: TFunction, { peakPart }: Forecast): Statistic {
+function describePeakPart(t: TFunction, { peakPart }: RecentPauses): Statistic {
   if (!peakPart) {
-    return { value: t('insights.forecast.emptyTitle'), caption: t('insights.forecast.emptyBody') };
+    return {
+      value: t('insights.peakPausePart.emptyTitle'),
+      caption: t('insights.peakPausePart.emptyBody'),
+    };
   }
   return {
     value: t(`common.dayPart.${peakPart}`),
-    caption: t('insights.forecast.caption'),
-    footnote: t('insights.forecast.period'),
+    caption: t('insights.peakPausePart.caption'),
+    footnote: t('insights.peakPausePart.period'),
   };
 }
 
-/** `forecast` is `null` while the history is loading. */
-export function ForecastCard({ forecast }: { forecast: Forecast | null }): ReactElement {
+/** `recentPauses` is `null` while the history is loading. */
+export function PeakPausePartCard({
+  recentPauses,
+}: {
+  recentPauses: RecentPauses | null;
+}): ReactElement {
   const { t } = useTranslation();
 
   return (
     <StatisticCard
-      label={t('insights.forecast.label')}
-      chart={<ForecastChart forecast={forecast} />}
-      statistic={forecast && describeForecast(t, forecast)}
+      label={t('insights.peakPausePart.label')}
+      chart={<PeakPausePartChart recentPauses={recentPauses} />}
+      statistic={recentPauses && describePeakPart(t, recentPauses)}
     />
   );
 }
 
-function ForecastChart({ forecast }: { forecast: Forecast | null }): ReactElement {
+function PeakPausePartChart({ recentPauses }: { recentPauses: RecentPauses | null }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { peakPart = null, byPart = { morning: 0, noon: 0, evening: 0 } } = forecast ?? {};
+  const { peakPart = null, byPart = { morning: 0, noon: 0, evening: 0 } } = recentPauses ?? {};
   const peakCount = peakPart ? byPart[peakPart] : 1;
 
   return (
@@ -52,7 +59,7 @@ function ForecastChart({ forecast }: { forecast: Forecast | null }): ReactElemen
       accessible
       role='img'
       aria-hidden={!peakPart}
-      aria-label={t('insights.forecast.chartLabel', byPart)}
+      aria-label={t('insights.peakPausePart.chartLabel', byPart)}
       style={styles.chart}
     >
       {DAY_PARTS.map(part => {

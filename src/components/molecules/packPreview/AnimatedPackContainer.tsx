@@ -8,39 +8,39 @@ import { PAPER_COLORS } from '@styles/artworkColors';
 import { getSquareFrame } from '../weekSummary/chartLayout';
 import { getPhaseProgress, PHASES, type AnimationLayerProps } from './packTimeline';
 
-/** The centre of the closed drawer's front, below the chart's centre. */
-export const DRAWER_CENTER_Y = 180;
+/** The centre of the closed container's front, below the chart's centre. */
+export const CONTAINER_CENTER_Y = 180;
 
 const LAYER_SIZE = 280;
 const VIEW_BOX = `${-LAYER_SIZE / 2} ${-LAYER_SIZE / 2} ${LAYER_SIZE} ${LAYER_SIZE}`;
 const OPEN_OFFSET = 50;
 const OPEN_SCALE_GAIN = 0.14;
 
-/** Draws `children` inside the drawer: above its cabinet and below its front. */
-export function AnimatedDrawer({
+/** Draws `children` inside the container: above its cabinet and below its front. */
+export function AnimatedPackContainer({
   elapsedMs,
   scale,
   children,
 }: PropsWithChildren<AnimationLayerProps>): ReactElement {
   const { colors, dark } = useAppTheme();
-  const frame = getSquareFrame({ x: 0, y: DRAWER_CENTER_Y }, LAYER_SIZE, scale);
+  const frame = getSquareFrame({ x: 0, y: CONTAINER_CENTER_Y }, LAYER_SIZE, scale);
   const svgProps = { width: frame.width, height: frame.height, viewBox: VIEW_BOX };
   const outline = { stroke: colors.primary, strokeWidth: 2, strokeLinejoin: 'round' } as const;
 
   const openProgress = useDerivedValue(
     () =>
-      getPhaseProgress(elapsedMs.get(), PHASES.openDrawer) -
-      getPhaseProgress(elapsedMs.get(), PHASES.closeDrawer)
+      getPhaseProgress(elapsedMs.get(), PHASES.openContainer) -
+      getPhaseProgress(elapsedMs.get(), PHASES.closeContainer)
   );
   const cabinetStyle = useAnimatedStyle(() => ({
-    opacity: getPhaseProgress(elapsedMs.get(), PHASES.showDrawer),
+    opacity: getPhaseProgress(elapsedMs.get(), PHASES.showContainer),
   }));
   const sidesStyle = useAnimatedStyle(() => ({
     opacity: openProgress.get() > 0 ? 1 : 0,
     transform: [{ scaleX: 1 - OPEN_SCALE_GAIN * (1 - openProgress.get()) }],
   }));
   const frontStyle = useAnimatedStyle(() => ({
-    opacity: getPhaseProgress(elapsedMs.get(), PHASES.showDrawer),
+    opacity: getPhaseProgress(elapsedMs.get(), PHASES.showContainer),
     transform: [
       { translateY: OPEN_OFFSET * openProgress.get() * scale },
       { scale: 1 + OPEN_SCALE_GAIN * openProgress.get() },

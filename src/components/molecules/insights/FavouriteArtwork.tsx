@@ -8,13 +8,13 @@ import { useAppTheme } from '@hooks/useAppTheme';
 import type { Wrapper } from '@schemas/wrapper';
 import { GOLD_COLORS, PAPER_COLORS } from '@styles/artworkColors';
 
-interface CrystalBallProps {
+interface FavouriteArtworkProps {
   /** `null` fills the ball with mist. */
   wrapper: Pick<Wrapper, 'shape' | 'flavour'> | null;
   size: number;
 }
 
-export function CrystalBall({ wrapper, size }: CrystalBallProps): ReactElement {
+export function FavouriteArtwork({ wrapper, size }: FavouriteArtworkProps): ReactElement {
   const { colors } = useAppTheme();
   const { fill, stroke, highlight } = GOLD_COLORS;
 
