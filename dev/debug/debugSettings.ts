@@ -1,6 +1,7 @@
-import type { KeyValueStorage } from '@services/keyValueStorage';
 import { z } from 'zod';
 import { create } from 'zustand';
+
+import type { KeyValueStorage } from '@services/keyValueStorage';
 
 export const DEBUG_SETTINGS_KEY = 'debug:settings';
 export const AUTHENTICATION_OUTCOMES = [

@@ -1,6 +1,7 @@
+import { create } from 'zustand';
+
 import type { AuthenticationResult } from '@services/authenticator';
 import type { WeekCountSnapshot } from '@services/weekCountPublisher';
-import { create } from 'zustand';
 
 export interface SharedImage {
   fileName: string;

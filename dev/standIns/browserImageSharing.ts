@@ -1,5 +1,6 @@
-import type { ImageSharing } from '@services/imageSharing';
 import { captureRef } from 'react-native-view-shot';
+
+import type { ImageSharing } from '@services/imageSharing';
 
 import { useDebugState } from '../debug/debugState';
 

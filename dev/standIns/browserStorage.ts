@@ -1,5 +1,6 @@
-import type { KeyValueStorage } from '@services/keyValueStorage';
 import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import type { KeyValueStorage } from '@services/keyValueStorage';
 
 /** Uses IndexedDB, because the largest sample journal exceeds the quota of localStorage. */
 export function createBrowserStorage(): KeyValueStorage {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { BackupImportHost } from '@components/organisms/journalData/BackupImportHost';
 import { ModalHost } from '@components/templates/ModalHost';
-import { useClockRefresh } from '@hooks/useClockRefresh';
-import { useHistoryLoading } from '@hooks/useHistoryLoading';
-import { ReminderStoreContext, useSynchronizedReminderStore } from '@hooks/useReminder';
-import { useSharedImageCleanup } from '@hooks/useSharedImageCleanup';
-import { useVoiceActions } from '@hooks/useVoiceActions';
-import { useWeekCountPublishing } from '@hooks/useWeekCountPublishing';
+import { useSharedImageCleanup } from '@hooks/packs/useSharedImageCleanup';
+import { ReminderStoreContext, useSynchronizedReminderStore } from '@hooks/settings/useReminder';
+import { useClockRefresh } from '@hooks/startup/useClockRefresh';
+import { useHistoryLoading } from '@hooks/startup/useHistoryLoading';
+import { useVoiceActions } from '@hooks/voice/useVoiceActions';
+import { useWeekCountPublishing } from '@hooks/voice/useWeekCountPublishing';
 
 import { LockGate } from './LockGate';
 import { RootNavigator } from './RootNavigator';

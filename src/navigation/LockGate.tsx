@@ -1,11 +1,11 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IsContentLockedContext } from '@hooks/journalData/useIsContentLocked';
+import { useJournalLock } from '@hooks/journalData/useJournalLock';
+import { useSystemInputBlocking } from '@hooks/journalData/useSystemInputBlocking';
 import { useAppTheme } from '@hooks/useAppTheme';
-import { IsContentLockedContext } from '@hooks/useIsContentLocked';
-import { useJournalLock } from '@hooks/useJournalLock';
 import { ServicesContext, useServices } from '@hooks/useServices';
-import { useSystemInputBlocking } from '@hooks/useSystemInputBlocking';
 import { LockScreen } from '@screens/LockScreen';
 import { observeSystemSheets } from '@services/observeSystemSheets';
 import { layoutStyles } from '@styles/layout';

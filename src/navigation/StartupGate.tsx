@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ModalHost } from '@components/templates/ModalHost';
-import { useStartup } from '@hooks/useStartup';
+import { useStartup } from '@hooks/startup/useStartup';
 import { RecoveryScreen } from '@screens/RecoveryScreen';
 
 import { LoadedJournal } from './LoadedJournal';

@@ -5,7 +5,7 @@ import { AppButton } from '@components/atoms/AppButton';
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
 import { IllustratedMessage, MESSAGE_ARTWORK_SIZE } from '@components/molecules/IllustratedMessage';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
-import { useSplashScreenDismissal } from '@hooks/useSplashScreenDismissal';
+import { useSplashScreenDismissal } from '@hooks/startup/useSplashScreenDismissal';
 
 export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();

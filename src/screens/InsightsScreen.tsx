@@ -7,17 +7,17 @@ import { ButtonRow } from '@components/atoms/ButtonRow';
 import { InlineMessage } from '@components/atoms/InlineMessage';
 import { DiscardChangesDialog } from '@components/dialogs/DiscardChangesDialog';
 import { FavouritesCard } from '@components/molecules/insights/FavouritesCard';
-import { PeakPausePartCard } from '@components/molecules/insights/PeakPausePartCard';
 import { HeldPausesCard } from '@components/molecules/insights/HeldPausesCard';
+import { PeakPausePartCard } from '@components/molecules/insights/PeakPausePartCard';
 import { VowCard } from '@components/molecules/insights/VowCard';
 import { VowField } from '@components/molecules/insights/VowField';
 import { ScreenHeader } from '@components/molecules/ScreenHeader';
 import { CharmGrid } from '@components/organisms/insights/CharmGrid';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
-import { useInsights } from '@hooks/useInsights';
+import { useInsights } from '@hooks/insights/useInsights';
+import { useVowEditor } from '@hooks/insights/useVowEditor';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useScrollToFocusedField } from '@hooks/useScrollToFocusedField';
-import { useVowEditor } from '@hooks/useVowEditor';
 import { SPACING } from '@styles/spacing';
 
 export function InsightsScreen(): ReactElement {

@@ -19,8 +19,8 @@ import {
 import { WeekdayPicker } from '@components/molecules/WeekdayPicker';
 import { RestoreBackupButton } from '@components/organisms/journalData/RestoreBackupButton';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
+import { useOnboarding } from '@hooks/startup/useOnboarding';
 import { useAsyncAction } from '@hooks/useAsyncAction';
-import { useOnboarding } from '@hooks/useOnboarding';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useToast } from '@hooks/useToast';
 import type { ScreenProps } from '@navigation/routes';

@@ -10,7 +10,7 @@ import { LoadedPack } from '@components/organisms/packDetail/LoadedPack';
 import { PackRemovalDialog } from '@components/organisms/packDetail/PackRemovalDialog';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
 import { getPackRange } from '@domain/packRanges';
-import { usePackDetail } from '@hooks/usePackDetail';
+import { usePackDetail } from '@hooks/packs/usePackDetail';
 import type { ScreenProps } from '@navigation/routes';
 import { layoutStyles } from '@styles/layout';
 import { formatDayRange } from '@translations/dateFormats';

@@ -7,9 +7,9 @@ import { ButtonRow } from '@components/atoms/ButtonRow';
 import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
 import { IllustratedMessage, MESSAGE_ARTWORK_SIZE } from '@components/molecules/IllustratedMessage';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
+import { useJournalErasure } from '@hooks/journalData/useJournalErasure';
+import { useRecovery } from '@hooks/startup/useRecovery';
 import { useAsyncAction } from '@hooks/useAsyncAction';
-import { useJournalErasure } from '@hooks/useJournalErasure';
-import { useRecovery } from '@hooks/useRecovery';
 import { useToast } from '@hooks/useToast';
 
 interface RecoveryScreenProps {

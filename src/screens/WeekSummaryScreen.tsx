@@ -9,8 +9,8 @@ import { DayCountList } from '@components/molecules/weekSummary/DayCountList';
 import { WeekSummaryChart } from '@components/molecules/weekSummary/WeekSummaryChart';
 import { WeekSummaryDetails } from '@components/molecules/weekSummary/WeekSummaryDetails';
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
+import { useCurrentWeekSummary } from '@hooks/packs/useCurrentWeekSummary';
 import { useArtworkWidth } from '@hooks/useArtworkWidth';
-import { useCurrentWeekSummary } from '@hooks/useCurrentWeekSummary';
 import type { ScreenProps } from '@navigation/routes';
 import { formatDayRange } from '@translations/dateFormats';
 

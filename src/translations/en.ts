@@ -1,7 +1,7 @@
 import { backup } from './en/backup';
 import { common } from './en/common';
-import { erase } from './en/erase';
 import { currentWeek } from './en/currentWeek';
+import { erase } from './en/erase';
 import { failure } from './en/failure';
 import { insights } from './en/insights';
 import { lock } from './en/lock';

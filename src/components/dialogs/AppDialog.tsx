@@ -6,9 +6,9 @@ import { AppText } from '@components/atoms/AppText';
 import { ButtonRow } from '@components/atoms/ButtonRow';
 import { InlineMessage } from '@components/atoms/InlineMessage';
 import { ModalPortal } from '@components/templates/ModalHost';
+import { useIsContentLocked } from '@hooks/journalData/useIsContentLocked';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAppTheme } from '@hooks/useAppTheme';
-import { useIsContentLocked } from '@hooks/useIsContentLocked';
 import { createTopEdgeFade, layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 

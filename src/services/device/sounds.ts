@@ -1,8 +1,8 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import crinkle from '@assets/sounds/crinkle.wav';
-import shake from '@assets/sounds/shake.wav';
 import rustle from '@assets/sounds/rustle.wav';
+import shake from '@assets/sounds/shake.wav';
 
 import type { SoundName, Sounds } from '../sounds';
 

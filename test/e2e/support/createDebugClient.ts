@@ -1,5 +1,6 @@
-import type { DebugController } from '@dev/debug/createDebugController';
 import type { Page } from '@playwright/test';
+
+import type { DebugController } from '@dev/debug/createDebugController';
 
 type DebugClient = {
   [Name in keyof DebugController]: (

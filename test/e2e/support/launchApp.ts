@@ -1,5 +1,6 @@
-import type { DebugSettings } from '@dev/debug/debugSettings';
 import { expect, type Page } from '@playwright/test';
+
+import type { DebugSettings } from '@dev/debug/debugSettings';
 import { createInitialEntries, DEFAULT_NOW, type InitialState } from '@test/setup/initialState';
 
 import { collectPageProblems } from './collectPageProblems';

@@ -1,4 +1,5 @@
 import { type Browser, expect, type Page } from '@playwright/test';
+
 import { findLayoutProblems } from '@test/e2e/support/findLayoutProblems';
 import { type AppDriver, launchApp, type LaunchOptions } from '@test/e2e/support/launchApp';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { buildStorageEntries } from '@dev/sampleJournals/journalBuilder';
 import { JournalStoreContext } from '@hooks/useJournalStore';
 import { ServicesContext } from '@hooks/useServices';
-import { useVoiceActions } from '@hooks/useVoiceActions';
+import { useVoiceActions } from '@hooks/voice/useVoiceActions';
 import type { RootStackParams } from '@navigation/routes';
 import { createJournalStore } from '@store/journalStore';
 import { createFakeServices } from '@test/fakes/createFakeServices';

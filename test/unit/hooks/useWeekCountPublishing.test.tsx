@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { buildStorageEntries, type JournalDescription } from '@dev/sampleJournals/journalBuilder';
 import { JournalStoreContext } from '@hooks/useJournalStore';
 import { ServicesContext } from '@hooks/useServices';
-import { useWeekCountPublishing } from '@hooks/useWeekCountPublishing';
+import { useWeekCountPublishing } from '@hooks/voice/useWeekCountPublishing';
 import { createJournalStore } from '@store/journalStore';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { i18n } from '@translations/i18n';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
-import { usePackColors } from '@hooks/usePackColors';
+import { usePackColors } from '@hooks/packs/usePackColors';
 import type { Flavour } from '@schemas/wrapper';
 import { PAPER_COLORS } from '@styles/artworkColors';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
-import { ArtworkBackdrop } from '@components/atoms/ArtworkBackdrop';
 import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
+import { ArtworkBackdrop } from '@components/atoms/ArtworkBackdrop';
 import { useIsShortScreen } from '@hooks/useIsShortScreen';
 import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
+import type { FavouriteSummary } from '@hooks/insights/useInsights';
 import { useAppTheme } from '@hooks/useAppTheme';
-import type { FavouriteSummary } from '@hooks/useInsights';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@hooks/useIsNarrowScreen';
 import { layoutStyles } from '@styles/layout';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '@hooks/useAppTheme';
-import type { ColorRole } from '@styles/theme';
 import { RADIUS, SPACING } from '@styles/spacing';
+import type { ColorRole } from '@styles/theme';
 
 /** Stands in for a value and its caption while the history is loading. */
 export function LoadingPlaceholder({

@@ -7,7 +7,7 @@ import { AppIcon } from '@components/atoms/AppIcon';
 import { AppText } from '@components/atoms/AppText';
 import { SectionLabel } from '@components/atoms/SectionLabel';
 import { SurfaceCard } from '@components/atoms/SurfaceCard';
-import type { VowEditor } from '@hooks/useVowEditor';
+import type { VowEditor } from '@hooks/insights/useVowEditor';
 import { layoutStyles } from '@styles/layout';
 import { ICON_SIZE, SPACING } from '@styles/spacing';
 

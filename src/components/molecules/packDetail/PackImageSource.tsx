@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PACK_IMAGE_SIZE } from '@hooks/usePackSharing';
+import { PACK_IMAGE_SIZE } from '@hooks/packs/usePackSharing';
 
 import { PackCard, type PackCardProps } from './PackCard';
 

@@ -9,7 +9,7 @@ import {
   BINDING_PATHS,
 } from '@components/atoms/artwork/PackDrawing';
 import { ARTWORK_VIEW_BOX } from '@components/atoms/artwork/WrapperArtwork';
-import { usePackColors } from '@hooks/usePackColors';
+import { usePackColors } from '@hooks/packs/usePackColors';
 import type { Flavour } from '@schemas/wrapper';
 
 import { getSquareFrame } from '../weekSummary/chartLayout';

@@ -11,8 +11,8 @@ import { formatDayRange } from '@translations/dateFormats';
 import { ChartCaption } from '../weekSummary/ChartCaption';
 import { CHART_GRID_SIZE, getWrapperPlacements } from '../weekSummary/chartLayout';
 import { WeekSummaryChart } from '../weekSummary/WeekSummaryChart';
-import { AnimatedPackContainer } from './AnimatedPackContainer';
 import { AnimatedPack } from './AnimatedPack';
+import { AnimatedPackContainer } from './AnimatedPackContainer';
 import { GatheringWrapper } from './GatheringWrapper';
 import { getPhaseProgress, PACK_ANIMATION_DURATION_MS, PHASES } from './packTimeline';
 

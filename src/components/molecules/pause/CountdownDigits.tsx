@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
-import { useRemainingSeconds } from '@hooks/usePauseCountdown';
+import { useRemainingSeconds } from '@hooks/pause/usePauseCountdown';
 import type { CravingPause } from '@schemas/cravingPause';
 import { layoutStyles } from '@styles/layout';
 import { formatCountdown } from '@translations/formatCountdown';

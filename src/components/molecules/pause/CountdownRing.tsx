@@ -4,8 +4,8 @@ import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reani
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
+import { useRemainingFraction } from '@hooks/pause/usePauseCountdown';
 import { useAppTheme } from '@hooks/useAppTheme';
-import { useRemainingFraction } from '@hooks/usePauseCountdown';
 import type { CravingPause } from '@schemas/cravingPause';
 
 import { DIAL_GRID_SIZE, DIAL_VIEW_BOX, RING_RADIUS, RING_WIDTH } from './PauseDial';

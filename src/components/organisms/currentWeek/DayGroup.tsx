@@ -5,8 +5,8 @@ import Animated from 'react-native-reanimated';
 
 import { DayGroupTile, TILE_PADDING_TOP } from '@components/molecules/currentWeek/DayGroupTile';
 import type { SectionDay } from '@domain/weekSections';
-import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
-import { useDayLongPressGesture } from '@hooks/useDayLongPressGesture';
+import { useCurrentWeekInteractions } from '@hooks/currentWeek/useCurrentWeekInteractions';
+import { useDayLongPressGesture } from '@hooks/currentWeek/useDayLongPressGesture';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { layoutStyles } from '@styles/layout';
 import { SHORT_TIMING } from '@styles/motion';

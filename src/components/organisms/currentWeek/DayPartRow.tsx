@@ -12,12 +12,12 @@ import Animated, {
 import { AppIcon } from '@components/atoms/AppIcon';
 import { DayPartLabel } from '@components/molecules/currentWeek/DayPartLabel';
 import type { SectionDay } from '@domain/weekSections';
+import { useCurrentDayPart } from '@hooks/currentWeek/useCurrentDayPart';
+import { useCurrentWeekInteractions } from '@hooks/currentWeek/useCurrentWeekInteractions';
+import type { DragSource } from '@hooks/currentWeek/useWrapperDrag';
 import { useAppTheme } from '@hooks/useAppTheme';
-import { useCurrentDayPart } from '@hooks/useCurrentDayPart';
-import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useReducedMotion } from '@hooks/useReducedMotion';
-import type { DragSource } from '@hooks/useWrapperDrag';
 import type { DayPart } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
 import { FIRM_SPRING, SHORT_TIMING } from '@styles/motion';

@@ -12,11 +12,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getWrapperRotation } from '@components/atoms/artwork/getWrapperRotation';
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
 import { getCenter } from '@domain/dropTargets';
-import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
-import type { CurrentWeekScroll } from '@hooks/useCurrentWeekScroll';
-import { useDragAutoScroll } from '@hooks/useDragAutoScroll';
+import { useCurrentWeekInteractions } from '@hooks/currentWeek/useCurrentWeekInteractions';
+import type { CurrentWeekScroll } from '@hooks/currentWeek/useCurrentWeekScroll';
+import { useDragAutoScroll } from '@hooks/currentWeek/useDragAutoScroll';
+import type { ActiveDrag } from '@hooks/currentWeek/useWrapperDrag';
 import { useReducedMotion } from '@hooks/useReducedMotion';
-import type { ActiveDrag } from '@hooks/useWrapperDrag';
 import { FIRM_SPRING, SHORT_TIMING } from '@styles/motion';
 
 const LIFTED_SCALE = 1.35;

@@ -13,11 +13,11 @@ import Animated, {
 
 import { getWrapperRotation } from '@components/atoms/artwork/getWrapperRotation';
 import { WrapperFlipButton } from '@components/molecules/WrapperFlipButton';
-import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
+import { useCurrentWeekInteractions } from '@hooks/currentWeek/useCurrentWeekInteractions';
+import { useWrapperAccessibilityActions } from '@hooks/currentWeek/useWrapperAccessibilityActions';
+import type { DragSource } from '@hooks/currentWeek/useWrapperDrag';
+import { useWrapperPanGesture } from '@hooks/currentWeek/useWrapperPanGesture';
 import { useReducedMotion } from '@hooks/useReducedMotion';
-import { useWrapperAccessibilityActions } from '@hooks/useWrapperAccessibilityActions';
-import type { DragSource } from '@hooks/useWrapperDrag';
-import { useWrapperPanGesture } from '@hooks/useWrapperPanGesture';
 import { BOUNCY_SPRING, SHORT_TIMING } from '@styles/motion';
 
 /** The form's closing transition would cover an earlier start. */

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@components/atoms/AppButton';
 import { AppText } from '@components/atoms/AppText';
+import { getYear } from '@domain/days';
 import type { OtherSection } from '@domain/weekSections';
 import type { Day } from '@schemas/calendar';
-import { getYear } from '@domain/days';
 import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';
 import { formatDayRange } from '@translations/dateFormats';

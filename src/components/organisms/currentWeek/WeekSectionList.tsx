@@ -8,9 +8,9 @@ import { PendingWeekBanner } from '@components/molecules/currentWeek/PendingWeek
 import { SectionDivider } from '@components/molecules/SectionDivider';
 import { CharmNotice } from '@components/organisms/insights/CharmNotice';
 import type { WeekSections } from '@domain/weekSections';
-import { useCurrentWeekInteractions } from '@hooks/useCurrentWeekInteractions';
-import type { CurrentWeekScroll } from '@hooks/useCurrentWeekScroll';
-import { VIEWPORT_KEY } from '@hooks/useViewFrames';
+import { useCurrentWeekInteractions } from '@hooks/currentWeek/useCurrentWeekInteractions';
+import type { CurrentWeekScroll } from '@hooks/currentWeek/useCurrentWeekScroll';
+import { VIEWPORT_KEY } from '@hooks/currentWeek/useViewFrames';
 import type { Day, DayRange } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';

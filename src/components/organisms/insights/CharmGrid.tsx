@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@components/atoms/AppText';
 import { SurfaceCard } from '@components/atoms/SurfaceCard';
 import { CharmTile, type CharmStatus } from '@components/molecules/insights/CharmTile';
-import { useCharms } from '@hooks/useCharms';
+import { useCharms } from '@hooks/insights/useCharms';
 import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@hooks/useIsNarrowScreen';
 import { CHARM_IDS, type CharmId } from '@schemas/charm';

@@ -8,7 +8,7 @@ import { EntryCountCard } from '@components/molecules/backup/EntryCountCard';
 import { SkippedHistoryNotice } from '@components/molecules/backup/SkippedHistoryNotice';
 import { TransferProgress } from '@components/molecules/backup/TransferProgress';
 import { hasSkippedHistory } from '@domain/backup/buildBackup';
-import type { ExportStep } from '@hooks/useBackupExport';
+import type { ExportStep } from '@hooks/journalData/useBackupExport';
 import { formatDay } from '@translations/dateFormats';
 
 interface BackupExportDialogProps {

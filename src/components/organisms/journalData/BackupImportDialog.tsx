@@ -8,7 +8,7 @@ import { EntryCountCard } from '@components/molecules/backup/EntryCountCard';
 import { SkippedHistoryNotice } from '@components/molecules/backup/SkippedHistoryNotice';
 import { TransferProgress } from '@components/molecules/backup/TransferProgress';
 import { hasSkippedHistory } from '@domain/backup/buildBackup';
-import type { BackupImport } from '@hooks/useBackupImport';
+import type { BackupImport } from '@hooks/journalData/useBackupImport';
 import { type BackupError, MAX_BACKUP_MEGABYTES } from '@schemas/backup';
 import { MAX_VOW_LENGTH } from '@schemas/vow';
 import type { ImportReport } from '@store/slices/backupSlice';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { PickBackupContext, useBackupImport } from '@hooks/useBackupImport';
+import { PickBackupContext, useBackupImport } from '@hooks/journalData/useBackupImport';
 
 import { BackupImportDialog } from './BackupImportDialog';
 

@@ -5,8 +5,8 @@ import { AppButton } from '@components/atoms/AppButton';
 import { AppText } from '@components/atoms/AppText';
 import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
 import { ButtonListRow } from '@components/molecules/ListRow';
-import { useBackupExport } from '@hooks/useBackupExport';
-import { useJournalErasure } from '@hooks/useJournalErasure';
+import { useBackupExport } from '@hooks/journalData/useBackupExport';
+import { useJournalErasure } from '@hooks/journalData/useJournalErasure';
 
 import { BackupExportDialog } from './BackupExportDialog';
 

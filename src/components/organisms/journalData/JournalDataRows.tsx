@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ButtonListRow } from '@components/molecules/ListRow';
-import { useBackupExport } from '@hooks/useBackupExport';
-import { usePickBackup } from '@hooks/useBackupImport';
+import { useBackupExport } from '@hooks/journalData/useBackupExport';
+import { usePickBackup } from '@hooks/journalData/useBackupImport';
 
 import { BackupExportDialog } from './BackupExportDialog';
 import { LockSettingRow } from './LockSettingRow';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '@components/atoms/AppButton';
 import { AppDialog } from '@components/dialogs/AppDialog';
 import { SwitchListRow } from '@components/molecules/ListRow';
+import { useLockSetting } from '@hooks/journalData/useLockSetting';
 import { useAsyncAction } from '@hooks/useAsyncAction';
-import { useLockSetting } from '@hooks/useLockSetting';
 import { useToast } from '@hooks/useToast';
 
 export function LockSettingRow(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@components/atoms/AppButton';
-import { usePickBackup } from '@hooks/useBackupImport';
+import { usePickBackup } from '@hooks/journalData/useBackupImport';
 
 export function RestoreBackupButton(): ReactElement {
   const { t } = useTranslation();

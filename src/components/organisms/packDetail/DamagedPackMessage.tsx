@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '@components/atoms/AppButton';
 import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { IllustratedMessage, MESSAGE_ARTWORK_SIZE } from '@components/molecules/IllustratedMessage';
+import { usePackActions } from '@hooks/packs/usePackActions';
 import { useAsyncAction } from '@hooks/useAsyncAction';
-import { usePackActions } from '@hooks/usePackActions';
 import { useToast } from '@hooks/useToast';
 import type { Pack } from '@schemas/pack';
 

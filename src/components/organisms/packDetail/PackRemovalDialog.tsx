@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
-import { usePackActions } from '@hooks/usePackActions';
+import { usePackActions } from '@hooks/packs/usePackActions';
 import { useToast } from '@hooks/useToast';
 import type { Pack } from '@schemas/pack';
 import type { ActionResult } from '@store/actionResult';

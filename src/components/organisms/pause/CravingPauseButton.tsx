@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton, type AppButtonProps } from '@components/atoms/AppButton';
-import { useCravingPause } from '@hooks/useCravingPause';
+import { useCravingPause } from '@hooks/pause/useCravingPause';
+import { useRemainingSeconds } from '@hooks/pause/usePauseCountdown';
 import { useIsNarrowScreen } from '@hooks/useIsNarrowScreen';
-import { useRemainingSeconds } from '@hooks/usePauseCountdown';
 import type { CravingPause } from '@schemas/cravingPause';
 import { formatCountdown } from '@translations/formatCountdown';
 

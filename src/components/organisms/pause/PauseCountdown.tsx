@@ -7,7 +7,7 @@ import { CountdownDigits } from '@components/molecules/pause/CountdownDigits';
 import { CountdownRing } from '@components/molecules/pause/CountdownRing';
 import { PauseDial } from '@components/molecules/pause/PauseDial';
 import { PauseTemplate } from '@components/templates/PauseTemplate';
-import { useIsPauseExpired } from '@hooks/usePauseCountdown';
+import { useIsPauseExpired } from '@hooks/pause/usePauseCountdown';
 import type { CravingPause, EndedPauseOutcome } from '@schemas/cravingPause';
 
 interface PauseCountdownProps {

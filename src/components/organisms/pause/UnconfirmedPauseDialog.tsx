@@ -7,10 +7,10 @@ import { AppButton } from '@components/atoms/AppButton';
 import { HourglassArtwork } from '@components/atoms/artwork/HourglassArtwork';
 import { AppDialog } from '@components/dialogs/AppDialog';
 import { PauseDial } from '@components/molecules/pause/PauseDial';
+import { useUnconfirmedPause } from '@hooks/pause/useUnconfirmedPause';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFeedback } from '@hooks/useFeedback';
 import { useToast } from '@hooks/useToast';
-import { useUnconfirmedPause } from '@hooks/useUnconfirmedPause';
 import type { ActionFailureReason } from '@store/actionResult';
 import { layoutStyles } from '@styles/layout';
 

@@ -5,9 +5,9 @@ import { ColorSchemeSwatch } from '@components/atoms/artwork/ColorSchemeSwatch';
 import { ThemeSwatch } from '@components/atoms/artwork/ThemeSwatch';
 import { SurfaceCard } from '@components/atoms/SurfaceCard';
 import { SwatchPicker } from '@components/molecules/settings/SwatchPicker';
+import { useSettingsUpdate } from '@hooks/settings/useSettingsUpdate';
 import { useIsNarrowScreen } from '@hooks/useIsNarrowScreen';
 import { useSetting } from '@hooks/useSetting';
-import { useSettingsUpdate } from '@hooks/useSettingsUpdate';
 import { COLOR_SCHEME_SETTINGS, THEME_NAMES } from '@schemas/settings';
 
 export function AppearanceCard(): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeekdayListRow } from '@components/molecules/settings/WeekdayListRow';
+import { useSettingsUpdate } from '@hooks/settings/useSettingsUpdate';
 import { useSetting } from '@hooks/useSetting';
-import { useSettingsUpdate } from '@hooks/useSettingsUpdate';
 import { formatWeekday } from '@translations/dateFormats';
 
 export function ClearingDayRow(): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
 import { ButtonListRow } from '@components/molecules/ListRow';
-import { useCurrentWeekDeletion } from '@hooks/useCurrentWeekDeletion';
+import { useCurrentWeekDeletion } from '@hooks/settings/useCurrentWeekDeletion';
 import { useToast } from '@hooks/useToast';
 import type { ActionResult } from '@store/actionResult';
 

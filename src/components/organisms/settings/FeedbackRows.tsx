@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchListRow } from '@components/molecules/ListRow';
+import { useSettingsUpdate } from '@hooks/settings/useSettingsUpdate';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useSetting } from '@hooks/useSetting';
-import { useSettingsUpdate } from '@hooks/useSettingsUpdate';
 
 export function FeedbackRows(): ReactElement {
   const { t } = useTranslation();
