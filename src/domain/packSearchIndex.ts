@@ -4,16 +4,25 @@ import moment from 'moment';
 import type { Day } from '@schemas/calendar';
 import type { Journal } from '@schemas/journal';
 import type { Pack } from '@schemas/pack';
+import type { Shape } from '@schemas/wrapper';
 
+import { getYear } from './days';
 import { foldText } from './textFolding';
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 /** About one wrong letter in three. */
 const FUZZY_THRESHOLD = 0.4;
 
+const SHAPE_WORDS: Record<Shape, string> = {
+  lolly: 'lolly lollies',
+  drop: 'drop drops',
+  bear: 'bear bears',
+  bar: 'bar bars',
+};
+
 export interface PackSearchIndex {
   packs: readonly Pack[];
-  /** The keys are folded words: tag words, flavours, shapes and month names. */
+  /** The keys are folded words: tag words, flavours, shapes, month names and years. */
   packsByWord: Map<string, Set<Pack>>;
   /** Holds the distinct words, so a search does not slow down as packs repeat them. */
   wordFinder: Fuse<string>;
@@ -24,8 +33,8 @@ export function splitIntoFoldedWords(text: string): string[] {
   return foldText(text).match(WORD_PATTERN) ?? [];
 }
 
-function getMonthName(day: Day): string {
-  return moment.months(Number(day.slice(5, 7)) - 1);
+function getMonthWords(day: Day): string {
+  return `${moment.months(Number(day.slice(5, 7)) - 1)} ${getYear(day)}`;
 }
 
 /** A pack whose archive is absent is indexed by its months alone. */
@@ -52,9 +61,9 @@ export function buildPackSearchIndex(
   }
 
   for (const pack of packs) {
-    const texts = new Set([getMonthName(pack.weekStart), getMonthName(pack.weekEnd)]);
+    const texts = new Set([getMonthWords(pack.weekStart), getMonthWords(pack.weekEnd)]);
     for (const { tag, flavour, shape } of archivedWrappers[pack.id] ?? []) {
-      texts.add(tag).add(flavour).add(shape);
+      texts.add(tag).add(flavour).add(SHAPE_WORDS[shape]);
     }
     for (const text of texts) indexText(text, pack);
   }

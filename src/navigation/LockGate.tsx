@@ -24,7 +24,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
       <View
         aria-hidden={isCovered}
         collapsable={false}
-        style={[layoutStyles.fill, isCovered && styles.coveredContent]}
+        style={[layoutStyles.fill, isCovered && layoutStyles.inert]}
       >
         <ServicesContext value={observedServices}>
           <IsContentLockedContext value={isCovered}>{children}</IsContentLockedContext>
@@ -40,7 +40,3 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  coveredContent: { pointerEvents: 'none' },
-});

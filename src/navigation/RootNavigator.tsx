@@ -47,7 +47,12 @@ export function RootNavigator(): ReactElement {
           />
           <Stack.Screen name='WeekSummary' component={WeekSummaryScreen} />
           <Stack.Screen name='PackPreview' component={PackPreviewScreen} />
-          <Stack.Screen name='PackList' component={PackListScreen} />
+          {/* A frozen FlashList measures its rows as empty and then mounts all of them. */}
+          <Stack.Screen
+            name='PackList'
+            component={PackListScreen}
+            options={{ freezeOnBlur: false }}
+          />
           <Stack.Screen name='PackDetail' component={PackDetailScreen} />
           <Stack.Screen name='CravingPause' component={CravingPauseScreen} />
           <Stack.Screen name='Insights' component={InsightsScreen} />

@@ -21,6 +21,7 @@ import { RestoreBackupButton } from '@components/organisms/journalData/RestoreBa
 import { ScreenTemplate } from '@components/templates/ScreenTemplate';
 import { useOnboarding } from '@hooks/startup/useOnboarding';
 import { useAsyncAction } from '@hooks/useAsyncAction';
+import { usePressDelay } from '@hooks/usePressDelay';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useToast } from '@hooks/useToast';
 import type { ScreenProps } from '@navigation/routes';
@@ -43,6 +44,7 @@ export function OnboardingScreen({
   const pagerRef = useRef<ScrollViewInstance>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const [clearingDay, setClearingDay] = useState<Weekday>(savedClearingDay);
+  const isPressDelayed = usePressDelay(pageIndex);
   const isReplay = route.name === 'OnboardingReplay';
 
   function showNextPage(): void {
@@ -100,7 +102,7 @@ export function OnboardingScreen({
               })}
             />
           </View>
-          <View style={styles.mainButton}>
+          <View style={[styles.mainButton, isPressDelayed && layoutStyles.inert]}>
             {pageIndex < LAST_PAGE_INDEX ? (
               <AppButton label={t('onboarding.next')} onPress={showNextPage} />
             ) : (

@@ -74,6 +74,7 @@ export function RecoveryScreen({ cause }: RecoveryScreenProps): ReactElement {
         title={t('startup.startOverTitle')}
         message={t('startup.startOverMessage')}
         confirmLabel={t('startup.startOverConfirm')}
+        isDestructive
         onConfirm={eraseJournal}
         onClose={() => setIsConfirmingErase(false)}
       />

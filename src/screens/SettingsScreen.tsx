@@ -38,6 +38,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           description={t('settings.replayOnboarding.description')}
           onPress={() => navigation.navigate('OnboardingReplay')}
         />
+      </ListSection>
+      <ListSection title={t('erase.sectionTitle')}>
         <DeleteCurrentWeekRow />
         <EraseJournalRow />
       </ListSection>

@@ -17,8 +17,27 @@ import { formatDayRange } from '@translations/dateFormats';
 export function WeekSummaryScreen({ navigation }: ScreenProps<'WeekSummary'>): ReactElement {
   const { t } = useTranslation();
   const chartSize = useArtworkWidth();
-  const { summary, today, hasDamagedPack } = useCurrentWeekSummary();
+  const { summary, today, hasDamagedPack, canPackCurrentWeek } = useCurrentWeekSummary();
   const isEmpty = summary.count === 0 && !hasDamagedPack;
+
+  function renderFooter(): ReactElement | undefined {
+    if (isEmpty) {
+      return (
+        <AppButton
+          icon='plus'
+          label={t('weekSummary.createAction')}
+          onPress={() => navigation.navigate('WrapperForm')}
+        />
+      );
+    }
+    return canPackCurrentWeek ? (
+      <AppButton
+        icon='gift-outline'
+        label={t('packPreview.title')}
+        onPress={() => navigation.navigate('PackPreview', { range: summary.range })}
+      />
+    ) : undefined;
+  }
 
   return (
     <ScreenTemplate
@@ -28,15 +47,7 @@ export function WeekSummaryScreen({ navigation }: ScreenProps<'WeekSummary'>): R
           caption={formatDayRange(summary.range, 'shortDayMonth')}
         />
       }
-      footer={
-        isEmpty ? (
-          <AppButton
-            icon='plus'
-            label={t('weekSummary.createAction')}
-            onPress={() => navigation.navigate('WrapperForm')}
-          />
-        ) : undefined
-      }
+      footer={renderFooter()}
     >
       {hasDamagedPack && <InlineMessage message={t('weekSummary.damagedPackNotice')} />}
       <WeekSummaryChart summary={summary} size={chartSize} today={today} />

@@ -53,10 +53,12 @@ export function WrapperFormScreen({ navigation, route }: ScreenProps<'WrapperFor
 
   async function saveEditedWrapper(wrapperId: string, validInput: WrapperInput): Promise<void> {
     const result = await updateWrapper(wrapperId, validInput);
-    if (result.ok) {
-      closeForm();
-    } else {
+    if (!result.ok) {
       showFailure(result.reason);
+    }
+    // After midnight no retry can succeed.
+    if (result.ok || result.reason === 'readOnlyDay') {
+      closeForm();
     }
   }
 
@@ -73,7 +75,7 @@ export function WrapperFormScreen({ navigation, route }: ScreenProps<'WrapperFor
       header={
         <ScreenHeader
           title={t(editedWrapperId ? 'wrapperForm.editTitle' : 'wrapperForm.createTitle')}
-          onClose={closeForm}
+          onClose={() => navigation.goBack()}
         />
       }
       footer={

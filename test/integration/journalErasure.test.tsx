@@ -91,3 +91,12 @@ test('starting over from the recovery screen also removes temporary files', asyn
 
   expect(app.services.documents.temporaryFileCount).toBe(0);
 });
+
+test('the confirmation shows that a backup was saved', async () => {
+  await openConfirmation();
+  await pressButton('Save a backup first');
+  await pressButton('Choose a folder');
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Backup saved' })).toBeOnTheScreen();
+});

@@ -35,6 +35,14 @@ test('a swipe changes the page', async () => {
   expect(screen.getByRole('heading', { name: 'Each day is sealed at midnight' })).toBeOnTheScreen();
 });
 
+test('a double tap on Next does not press Start', async () => {
+  const { user } = await renderApp();
+  await pressButton('Next');
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+  await pressButton('Start');
+  expect(screen.getByRole('radio', { name: 'Sunday' })).toBeOnTheScreen();
+});
+
 test('the clearing day defaults to Sunday', async () => {
   await renderApp();
   await goToLastPage();

@@ -46,7 +46,7 @@ test('packs are listed newest first with range, count, top flavour and tags', as
   await openPackList({ journal });
   expect(getRowLabels()).toEqual([
     '4 – 10 Jan, 2 wrappers · mostly lime, office desk, rainy bus',
-    '21 – 27 Dec, 1 wrapper · mostly cherry, busy shop',
+    '21 – 27 Dec, 1 wrapper · cherry, busy shop',
     '14 – 20 Dec, A week with no wrappers',
   ]);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FIVE_WRAPPERS, HUNDRED_WRAPPERS, TEN_WRAPPERS } from '@test/fixtures/weekWrappers';
+import { pressButton } from '@test/integration/support/pressControl';
 import { renderApp } from '@test/integration/support/renderApp';
 
 const now = '2027-01-17T20:00';
@@ -94,4 +95,11 @@ test('large text repeats the day counts as scalable text', async () => {
   await openSummary({ journal: { wrappers: FIVE_WRAPPERS }, fontScale: 2 });
 
   expect(screen.getByText('Wednesday').parent).toHaveTextContent('Wednesday3');
+});
+
+test('the clearing day offers the pack preview', async () => {
+  await renderApp({ journal: { wrappers: [{ day: '2027-01-13' }] }, now: '2027-01-17T18:00' });
+  await pressButton('Platter');
+  await pressButton('Tie the week');
+  expect(screen.getByText('Ready for the drawer')).toBeOnTheScreen();
 });

@@ -187,3 +187,23 @@ describe('the system back action', () => {
     expect(screen.getByRole('button', { name: 'Lay a wrapper' })).toBeOnTheScreen();
   });
 });
+
+test('the close button asks before it discards typed text', async () => {
+  await openForm();
+  await enterTag('rainy');
+  await pressButton('Close');
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('an edit that is saved after midnight closes the form with the read-only message', async () => {
+  const { passMinutes } = await renderApp({
+    journal: { wrappers: [{ day: TODAY }] },
+    now: `${TODAY}T23:59`,
+  });
+  await pressButton(/^Today, 1 wrapper/);
+  await pressButton('Edit rainy bus');
+  await passMinutes(2);
+  await pressButton('Save');
+  expect(screen.getByText('That day is sealed')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit wrapper')).not.toBeOnTheScreen();
+});

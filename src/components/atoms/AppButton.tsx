@@ -12,7 +12,7 @@ import { BAR_MAX_FONT_SCALE } from '@styles/typography';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 
-type ButtonMode = 'filled' | 'tonal' | 'text';
+type ButtonMode = 'filled' | 'tonal' | 'outlined' | 'text';
 
 interface ButtonColors {
   background: ColorRole | null;
@@ -22,6 +22,7 @@ interface ButtonColors {
 const COLORS_BY_MODE: Record<ButtonMode, ButtonColors> = {
   filled: { background: 'primary', foreground: 'onPrimary' },
   tonal: { background: 'primaryContainer', foreground: 'onPrimaryContainer' },
+  outlined: { background: null, foreground: 'primary' },
   text: { background: null, foreground: 'primary' },
 };
 
@@ -74,6 +75,7 @@ export function AppButton({
       style={[
         styles.button,
         isExpanded && styles.expanded,
+        mode === 'outlined' && [styles.outlined, { borderColor: colors.primary }],
         background !== null && { backgroundColor: colors[background] },
       ]}
     >
@@ -95,6 +97,7 @@ export function AppButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.sheet, maxWidth: '100%', justifyContent: 'center' },
+  outlined: { borderWidth: 1.5 },
   expanded: { flexGrow: 1 },
   content: {
     minHeight: 54,

@@ -1,4 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
@@ -9,6 +15,8 @@ import { ModalPortal } from '@components/templates/ModalHost';
 import { useIsContentLocked } from '@hooks/journalData/useIsContentLocked';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAppTheme } from '@hooks/useAppTheme';
+import { usePressDelay } from '@hooks/usePressDelay';
+import { useToast } from '@hooks/useToast';
 import { createTopEdgeFade, layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
@@ -36,17 +44,32 @@ export function AppDialog({
   const { colors } = useAppTheme();
   // A dialog that opens under the lock would take Android's back button before the lock does.
   const isContentLocked = useIsContentLocked();
-  useAnnouncement(isVisible ? title : null);
+  const isDismissable = onDismiss !== undefined && !isContentLocked;
+  const visibleTitle = isVisible ? title : null;
+  const isPressDelayed = usePressDelay(visibleTitle);
+  const hideToast = useEffectEvent(useToast().hideToast);
+  useAnnouncement(visibleTitle);
+
+  useEffect(() => {
+    if (isVisible) {
+      hideToast();
+    }
+  }, [isVisible]);
 
   return (
     <ModalPortal isVisible={isVisible}>
       <Dialog
         visible={isVisible}
-        dismissable={onDismiss !== undefined && !isContentLocked}
+        dismissable={isDismissable && !isPressDelayed}
+        dismissableBackButton={isDismissable}
         onDismiss={onDismiss}
         style={styles.dialog}
       >
-        <View role='dialog' aria-label={title} style={layoutStyles.shrink}>
+        <View
+          role='dialog'
+          aria-label={title}
+          style={[layoutStyles.shrink, isPressDelayed && layoutStyles.inert]}
+        >
           <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
             <AppText role='heading' variant='headlineSmall'>
               {title}

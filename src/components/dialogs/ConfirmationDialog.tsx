@@ -12,6 +12,8 @@ interface ConfirmationDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Makes the confirming button quieter than a button that saves. */
+  isDestructive?: boolean;
   /** A success closes the dialog. A failure keeps it open and shows the reason. */
   onConfirm: () => Promise<ActionResult<unknown>>;
   onClose: () => void;
@@ -19,6 +21,7 @@ interface ConfirmationDialogProps {
 
 export function ConfirmationDialog({
   confirmLabel,
+  isDestructive = false,
   onConfirm,
   onClose,
   ...dialogProps
@@ -49,7 +52,13 @@ export function ConfirmationDialog({
       actions={
         <>
           <AppButton mode='text' isCompact label={t('common.cancel')} onPress={closeDialog} />
-          <AppButton isCompact label={confirmLabel} onPress={confirmAction} />
+          <AppButton
+            mode={isDestructive ? 'outlined' : 'filled'}
+            icon={isDestructive ? 'trash-can-outline' : undefined}
+            isCompact
+            label={confirmLabel}
+            onPress={confirmAction}
+          />
         </>
       }
     />

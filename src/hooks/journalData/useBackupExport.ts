@@ -21,6 +21,8 @@ export type ExportStep =
 interface BackupExport {
   step: ExportStep;
   isVisible: boolean;
+  /** Forgets the result of the previous export. */
+  resetExport: () => void;
   openExport: () => void;
   closeExport: () => void;
   /** Opens the directory picker, writes the backup and reads it back. */
@@ -60,10 +62,21 @@ export function useBackupExport(): BackupExport {
     writeBackup().then(setStep, () => setStep({ name: 'failed' }))
   );
 
-  function openExport(): void {
+  function resetExport(): void {
     setStep({ name: 'confirming' });
+  }
+
+  function openExport(): void {
+    resetExport();
     setIsVisible(true);
   }
 
-  return { step, isVisible, openExport, closeExport: () => setIsVisible(false), saveBackup };
+  return {
+    step,
+    isVisible,
+    resetExport,
+    openExport,
+    closeExport: () => setIsVisible(false),
+    saveBackup,
+  };
 }

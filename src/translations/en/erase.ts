@@ -1,4 +1,5 @@
 export const erase = {
+  sectionTitle: 'Starting afresh',
   title: 'Erase everything',
   description: 'Removes the journal from this phone',
   confirmTitle: 'Erase everything?',

@@ -5,6 +5,7 @@ import { AppButton } from '@components/atoms/AppButton';
 import { AppText } from '@components/atoms/AppText';
 import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
 import { ButtonListRow } from '@components/molecules/ListRow';
+import { hasSkippedHistory } from '@domain/backup/buildBackup';
 import { useBackupExport } from '@hooks/journalData/useBackupExport';
 import { useJournalErasure } from '@hooks/journalData/useJournalErasure';
 
@@ -15,6 +16,13 @@ export function EraseJournalRow(): ReactElement {
   const eraseEverything = useJournalErasure();
   const backupExport = useBackupExport();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { step } = backupExport;
+  const hasWholeBackup = step.name === 'saved' && !hasSkippedHistory(step.skipped);
+
+  function openConfirmation(): void {
+    backupExport.resetExport();
+    setIsConfirming(true);
+  }
 
   return (
     <>
@@ -22,21 +30,22 @@ export function EraseJournalRow(): ReactElement {
         icon='eraser'
         title={t('erase.title')}
         description={t('erase.description')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openConfirmation}
       />
       <ConfirmationDialog
         isVisible={isConfirming && !backupExport.isVisible}
         title={t('erase.confirmTitle')}
         message={t('erase.confirmMessage')}
         confirmLabel={t('erase.confirm')}
+        isDestructive
         onConfirm={eraseEverything}
         onClose={() => setIsConfirming(false)}
       >
         <AppButton
-          mode='tonal'
+          mode={hasWholeBackup ? 'tonal' : 'filled'}
           isCompact
-          icon='tray-arrow-down'
-          label={t('erase.saveBackupFirst')}
+          icon={hasWholeBackup ? 'check' : 'tray-arrow-down'}
+          label={t(hasWholeBackup ? 'backup.export.savedTitle' : 'erase.saveBackupFirst')}
           onPress={backupExport.openExport}
         />
         <AppText variant='bodyMedium' color='onSurfaceVariant'>
@@ -45,7 +54,7 @@ export function EraseJournalRow(): ReactElement {
       </ConfirmationDialog>
       <BackupExportDialog
         isVisible={backupExport.isVisible}
-        step={backupExport.step}
+        step={step}
         onSave={backupExport.saveBackup}
         onClose={backupExport.closeExport}
       />

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '@components/atoms/SectionLabel';
+import { useAppTheme } from '@hooks/useAppTheme';
 import type { Day } from '@schemas/calendar';
 import type { Pack } from '@schemas/pack';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
@@ -37,6 +38,8 @@ interface PackListProps {
 
 export function PackList({ packs, query, matchedWords, onOpen }: PackListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const { colors } = useAppTheme();
+  const items = createListItems(packs);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -46,16 +49,20 @@ export function PackList({ packs, query, matchedWords, onOpen }: PackListProps):
     <FlashList
       ref={listRef}
       testID='pack-list'
-      data={createListItems(packs)}
+      data={items}
+      stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'month' ? index : []))}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
       contentContainerStyle={styles.content}
-      renderItem={({ item }) =>
+      renderItem={({ item, target }) =>
         item.type === 'month' ? (
-          <View style={styles.month}>
+          <View
+            aria-hidden={target === 'StickyHeader'}
+            style={[styles.month, { backgroundColor: colors.background }]}
+          >
             <SectionLabel text={formatDay(item.day, 'monthYear')} />
           </View>
         ) : (
@@ -67,6 +74,6 @@ export function PackList({ packs, query, matchedWords, onOpen }: PackListProps):
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
-  month: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  content: { paddingBottom: SPACING.lg },
+  month: { paddingHorizontal: SCREEN_MARGIN + SPACING.xs, paddingVertical: SPACING.sm },
 });

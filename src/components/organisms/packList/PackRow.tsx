@@ -13,7 +13,7 @@ import { useIsLargeText } from '@hooks/useIsLargeText';
 import { useIsShortScreen } from '@hooks/useIsShortScreen';
 import type { Pack } from '@schemas/pack';
 import { layoutStyles } from '@styles/layout';
-import { SPACING } from '@styles/spacing';
+import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 import { formatDayRange } from '@translations/dateFormats';
 
 const SAMPLE_TAG_COUNT = 3;
@@ -36,7 +36,7 @@ export function PackRow({ pack, matchedWords, onOpen }: PackRowProps): ReactElem
   const rangeText = formatDayRange(getPackRange(pack), 'shortDayMonth');
   const summaryText = topFlavour
     ? t('packList.packSummary', {
-        wrapperCountText: t('common.wrapperCount', { count }),
+        count,
         flavour: t(`common.flavour.${topFlavour}`),
       })
     : t('packList.emptyPackSummary');
@@ -77,7 +77,7 @@ export function PackRow({ pack, matchedWords, onOpen }: PackRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm },
+  card: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm },
   content: {
     minHeight: 88,
     flexDirection: 'row',

@@ -43,6 +43,7 @@ export function DeleteCurrentWeekRow(): ReactElement {
         title={t('settings.clearWeek.dialogTitle')}
         message={t('settings.clearWeek.message', { count: dialog.wrapperCount })}
         confirmLabel={t('settings.clearWeek.confirm')}
+        isDestructive
         onConfirm={deleteWrappers}
         onClose={() => setDialog({ ...dialog, isVisible: false })}
       />
