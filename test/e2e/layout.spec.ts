@@ -10,7 +10,7 @@ const ROUTES = {
   CravingPause: { buttonNames: ['Craving?'], text: 'How long shall we wait?' },
   WeekSummary: { buttonNames: ['Platter'], text: 'Top flavour' },
   PackPreview: { buttonNames: ['Pull to tie'], text: 'Ready for the drawer' },
-  PackList: { buttonNames: ['Drawer'], text: 'January 2027' },
+  PackList: { buttonNames: ['Drawer'], text: '14 packs' },
   PackDetail: { buttonNames: ['Drawer', /^4 – 10 Jan/], text: 'Day by day' },
   Insights: { buttonNames: ['Oracle'], text: 'Charm shelf' },
   Settings: { buttonNames: ['Light'], text: 'Table icing' },

@@ -29,6 +29,8 @@ test('a list of 520 packs scrolls to its oldest month', async ({ openApp, page }
 
   await expect(async () => {
     await page.mouse.wheel(0, 100_000);
-    await expect(page.getByText('January 2017')).toBeInViewport({ timeout: 1000 });
+    await expect(page.getByRole('heading', { name: 'January 2017' })).toBeInViewport({
+      timeout: 1000,
+    });
   }).toPass();
 });
