@@ -13,8 +13,8 @@ export interface SectionDay extends DaySummary {
   isToday: boolean;
   isReadOnly: boolean;
   isFuture: boolean;
-  /** A pack covers the day, so it is never shown as empty. */
-  isPacked: boolean;
+  /** The id of the pack that covers the day. Such a day is never shown as empty. */
+  packId: string | undefined;
 }
 
 /**
@@ -35,6 +35,9 @@ export interface OtherSection {
   wrapperCount: number;
 }
 
+/** `full`: a pack covers the last day of the week. `partial`: packs cover only earlier days. */
+export type PackCoverage = 'none' | 'partial' | 'full';
+
 export interface WeekSections {
   range: DayRange;
   /** The seven days of the current week, oldest first. */
@@ -43,8 +46,9 @@ export interface WeekSections {
   wrapperCount: number;
   /** Today is the clearing day and no pack covers it. */
   canPackCurrentWeek: boolean;
-  /** The week is packed and has no unpacked wrapper. */
-  isPacked: boolean;
+  packCoverage: PackCoverage;
+  /** Today ends the week, and a pack covers the day of every unpacked wrapper in it. */
+  willMergeAtMidnight: boolean;
   /** Newest first. */
   otherSections: OtherSection[];
 }
@@ -64,14 +68,14 @@ function getSectionDays(
   const overlappingPacks = getOverlappingPacks(packs, range);
   return computeWeekSummary(wrappers, range, firstUseDay, today).days.map(daySummary => {
     const { day } = daySummary;
-    const isPacked = findCoveringPack(overlappingPacks, day) !== undefined;
+    const packId = findCoveringPack(overlappingPacks, day)?.id;
     return {
       ...daySummary,
-      isEmpty: daySummary.isEmpty && !isPacked,
+      isEmpty: daySummary.isEmpty && packId === undefined,
       isToday: day === today,
       isReadOnly: isDayReadOnly(day, today),
       isFuture: day > today,
-      isPacked,
+      packId,
     };
   });
 }
@@ -123,17 +127,27 @@ export function getOtherSections(data: WeekSectionInput, currentWeek: DayRange):
   return sections;
 }
 
+function getPackCoverage(days: readonly SectionDay[]): PackCoverage {
+  if (days.at(-1)?.packId !== undefined) return 'full';
+  return days.some(({ packId }) => packId !== undefined) ? 'partial' : 'none';
+}
+
 export function getWeekSections(data: WeekSectionInput): WeekSections {
   const range = getWeekRange(data.today, data.clearingDay);
   const days = getSectionDays(data, range);
   const wrapperCount = getWrappersInRange(data.wrappers, range).length;
-  const isLastDayPacked = days.some(({ day, isPacked }) => isPacked && day === range.endDay);
+  const isClearingDay = data.today === range.endDay;
+  const packCoverage = getPackCoverage(days);
+  const areWrappersCovered = days.every(
+    ({ packId, wrappers }) => packId !== undefined || wrappers.length === 0
+  );
   return {
     range,
     days,
     wrapperCount,
-    canPackCurrentWeek: data.today === range.endDay && !isLastDayPacked,
-    isPacked: isLastDayPacked && wrapperCount === 0,
+    canPackCurrentWeek: isClearingDay && packCoverage !== 'full',
+    packCoverage,
+    willMergeAtMidnight: isClearingDay && areWrappersCovered,
     otherSections: getOtherSections(data, range),
   };
 }

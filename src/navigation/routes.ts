@@ -5,8 +5,8 @@ import type { DayRange } from '@schemas/calendar';
 export type RootStackParams = {
   Onboarding: undefined;
   OnboardingReplay: undefined;
-  /** `createdWrapperId` is the wrapper to animate in. */
-  CurrentWeek: { createdWrapperId: string } | undefined;
+  /** `createdWrapperId` is the wrapper to animate in. `restoredRange` is the range to scroll to. */
+  CurrentWeek: { createdWrapperId?: string; restoredRange?: DayRange } | undefined;
   /** `wrapperId` is the wrapper to edit; without it the form creates one. */
   WrapperForm: { wrapperId: string } | undefined;
   CravingPause: undefined;

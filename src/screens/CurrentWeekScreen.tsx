@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CurrentWeekHeader } from '@components/molecules/currentWeek/CurrentWeekHeader';
 import { NavigationToolbar } from '@components/molecules/currentWeek/NavigationToolbar';
 import { ParticleAnimation } from '@components/molecules/currentWeek/ParticleAnimation';
+import { PressBlocker } from '@components/molecules/currentWeek/PressBlocker';
 import { CurrentWeekFooter } from '@components/organisms/currentWeek/CurrentWeekFooter';
 import { DayWrapperSheet } from '@components/organisms/currentWeek/DayWrapperSheet';
 import { DragOverlay } from '@components/organisms/currentWeek/DragOverlay';
@@ -13,9 +14,11 @@ import { useCreatedWrapperReveal } from '@hooks/currentWeek/useCreatedWrapperRev
 import { CurrentWeekInteractionsContext } from '@hooks/currentWeek/useCurrentWeekInteractions';
 import { useCurrentWeekScroll } from '@hooks/currentWeek/useCurrentWeekScroll';
 import { useExpandedDay } from '@hooks/currentWeek/useExpandedDay';
+import { useRestoredRangeReveal } from '@hooks/currentWeek/useRestoredRangeReveal';
 import { useShakeAnimation } from '@hooks/currentWeek/useShakeAnimation';
 import { useTiltHighlight } from '@hooks/currentWeek/useTiltHighlight';
 import { SCREEN_KEY, useViewFrames } from '@hooks/currentWeek/useViewFrames';
+import { useWeekCountLabels } from '@hooks/currentWeek/useWeekCountLabels';
 import { useWeekSections } from '@hooks/currentWeek/useWeekSections';
 import { useWrapperDrag } from '@hooks/currentWeek/useWrapperDrag';
 import { useToday } from '@hooks/useToday';
@@ -26,6 +29,7 @@ import { layoutStyles } from '@styles/layout';
 export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWeek'>): ReactElement {
   const today = useToday();
   const sections = useWeekSections();
+  const countLabels = useWeekCountLabels(sections);
   const viewFrames = useViewFrames();
   const scroll = useCurrentWeekScroll();
   const drag = useWrapperDrag(sections, viewFrames, scroll.scrollOffset);
@@ -37,6 +41,13 @@ export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWee
   useCreatedWrapperReveal(createdWrapperId, viewFrames, scroll, () =>
     navigation.setParams({ createdWrapperId: undefined })
   );
+  useRestoredRangeReveal({
+    restoredRange: route.params?.restoredRange,
+    sections,
+    viewFrames,
+    scroll,
+    onRevealed: () => navigation.setParams({ restoredRange: undefined }),
+  });
 
   function openPackPreview(range: DayRange): void {
     navigation.navigate('PackPreview', { range });
@@ -66,6 +77,7 @@ export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWee
           header={
             <CurrentWeekHeader
               sections={sections}
+              countLabels={countLabels}
               today={today}
               onPack={() => openPackPreview(sections.range)}
             />
@@ -81,6 +93,10 @@ export function CurrentWeekScreen({ navigation, route }: ScreenProps<'CurrentWee
           />
         </ScreenTemplate>
         <DayWrapperSheet sectionDay={expandedDay} isVisible={isExpanded} onDismiss={collapseDay} />
+        {/* A deletion moves the other rows, the backdrop or Undo under the pointer. */}
+        {expandedDay && (
+          <PressBlocker key={expandedDay.day} contentKey={expandedDay.wrappers.length} />
+        )}
         {drag.activeDrag && (
           <DragOverlay key={drag.activeDrag.id} activeDrag={drag.activeDrag} scroll={scroll} />
         )}

@@ -30,11 +30,16 @@ export const PAPER_COLORS = {
 
 const greyColorsByFlavour = new Map<Flavour, ArtworkColors>();
 
-function convertToGrey(color: string): string {
+const RETAINED_COLOR_RATIO = 0.24;
+/** Read-only colours are mixed with these, which contrast with both light and dark surfaces. */
+const BASE_GREYS: ArtworkColors = { fill: '#9A9491', stroke: '#57514F', highlight: '#B0AAA7' };
+const BASE_GREY_RATIO = 0.5;
+
+function convertToGrey(color: string, baseGrey: string): string {
   return Color(color)
     .grayscale()
-    .mix(Color(color), 0.12)
-    .mix(Color(PAPER_COLORS.background), 0.2)
+    .mix(Color(color), RETAINED_COLOR_RATIO)
+    .mix(Color(baseGrey), BASE_GREY_RATIO)
     .hex();
 }
 
@@ -42,9 +47,9 @@ function convertToGrey(color: string): string {
 export function getGreyFlavourColors(flavour: Flavour): ArtworkColors {
   const { fill, stroke, highlight } = FLAVOUR_COLORS[flavour];
   const greyColors = greyColorsByFlavour.get(flavour) ?? {
-    fill: convertToGrey(fill),
-    stroke: convertToGrey(stroke),
-    highlight: convertToGrey(highlight),
+    fill: convertToGrey(fill, BASE_GREYS.fill),
+    stroke: convertToGrey(stroke, BASE_GREYS.stroke),
+    highlight: convertToGrey(highlight, BASE_GREYS.highlight),
   };
   greyColorsByFlavour.set(flavour, greyColors);
   return greyColors;

@@ -1,8 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { JournalDescription } from '@dev/sampleJournals/journalBuilder';
 import { THEME_NAMES } from '@schemas/settings';
 import { FLAVOURS, SHAPES } from '@schemas/wrapper';
+import { getButton } from '@test/e2e/support/getButton';
+import { openPackDetail } from '@test/e2e/support/openPackScreens';
 
 import { defineStates } from './support/defineStates';
 
@@ -47,10 +49,6 @@ const sunday = {
     wrappers: [...WEEK, { day: '2027-01-17', shape: 'drop', flavour: 'strawberry', part: 'noon' }],
   },
 } satisfies { now: string; journal: JournalDescription };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 function expandToday(page: Page) {
   return getButton(page, /^Today, /).click();
@@ -172,11 +170,48 @@ defineStates([
     journal: { packs: [{ weekStart: '2027-01-11', wrappers: WEEK }] },
   },
   {
-    name: 'current-week-packed-then-laid',
+    name: 'current-week-packed-then-created',
     now: SUNDAY_EVENING,
     journal: {
       packs: [{ weekStart: '2027-01-11', wrappers: WEEK }],
       wrappers: [{ day: '2027-01-17', part: 'evening' }],
+    },
+  },
+  {
+    name: 'current-week-partly-packed',
+    now: FRIDAY_NOON,
+    journal: { packs: [{ weekStart: '2027-01-07', wrappers: WEEK.slice(0, 5) }] },
+  },
+  {
+    name: 'current-week-restored',
+    now: '2027-01-20T10:00',
+    journal: { packs: [{ weekStart: '2027-01-11', wrappers: WEEK }] },
+    async steps(app) {
+      const { page } = app;
+      await openPackDetail(app);
+      await page.getByRole('button', { name: 'Untie' }).click();
+      await page.getByRole('dialog').getByRole('button', { name: 'Untie' }).click();
+      await expect(page.getByRole('heading', { name: /^From / })).toBeInViewport({ ratio: 1 });
+    },
+  },
+  {
+    name: 'current-week-read-only-flavours',
+    now: FRIDAY_NOON,
+    journal: {
+      wrappers: FORTY_WRAPPERS.slice(0, 12).map((wrapper, index) => ({
+        ...wrapper,
+        day: `2027-01-${11 + (index % 4)}`,
+      })),
+    },
+    isFullHeight: true,
+  },
+  {
+    name: 'current-week-expanded-dismissing',
+    ...friday,
+    async steps({ page, touch }) {
+      await expandToday(page);
+      const finger = await touch.press(page.getByTestId('day-sheet-header'));
+      await finger.moveBy({ y: 120 });
     },
   },
   {

@@ -12,7 +12,8 @@ interface DayDescription {
 
 export function useDayDescription(sectionDay: SectionDay): DayDescription {
   const { t } = useTranslation();
-  const { day, wrappers, isEmpty, isPacked, isReadOnly, isFuture } = sectionDay;
+  const { day, wrappers, isEmpty, packId, isReadOnly, isFuture } = sectionDay;
+  const isPacked = packId !== undefined;
   const count = wrappers.length;
   const weekday = formatDay(day, 'shortWeekday');
   const isBeforeFirstUse = isReadOnly && count === 0 && !isEmpty && !isPacked;

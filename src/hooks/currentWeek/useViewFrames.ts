@@ -2,11 +2,17 @@ import { useState } from 'react';
 import type { ViewInstance } from 'react-native';
 
 import type { Frame } from '@domain/dropTargets';
+import type { DayRange } from '@schemas/calendar';
 
 /** The key of the view that all frames are relative to. */
 export const SCREEN_KEY = 'screen';
 /** The key of the visible area of the scroll view. */
 export const VIEWPORT_KEY = 'viewport';
+
+/** Returns the key of the section of `range`, with its heading. */
+export function getSectionKey({ startDay }: DayRange): string {
+  return `section-${startDay}`;
+}
 
 /** Measures views by key: a wrapper id, a part of today, a day, or one of the keys above. */
 export interface ViewFrames {

@@ -1,11 +1,18 @@
 export const currentWeek = {
   caption: '{{range}} · $t(common.wrapperCount, {"count": {{count}} })',
+  header: {
+    packedCount: '{{count}} tied',
+    unpackedCount: '{{count}} on the table',
+    mergingCount_one: '{{count}} joins at midnight',
+    mergingCount_other: '{{count}} join at midnight',
+  },
   currentPartBadge: 'now',
   otherDaysLabel: 'Rest of the week',
   emptyTitle: 'No wrappers yet this week.',
+  partlyPackedTitle: 'Nothing new since your last pack.',
   emptyBody: 'After your next sweet, lay its wrapper here.',
   packedTitle: 'This week is tied and in your drawer.',
-  packedBody: 'Anything else today joins it.',
+  packedBody: 'Anything else today joins it at midnight.',
   futureDayMessage: "That day hasn't come yet",
   toolbar: {
     WeekSummary: 'Platter',
@@ -23,6 +30,7 @@ export const currentWeek = {
     expand: 'Show all tags',
     expandToday: 'Today, $t(common.wrapperCount, {"count": {{count}} }). Show all tags',
     expandOther: '{{description}}. Show all tags',
+    openPack: '{{description}}. Open the pack',
   },
   list: {
     details: '{{wrapperName}} · {{time}}',

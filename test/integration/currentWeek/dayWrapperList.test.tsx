@@ -80,6 +80,22 @@ test('Close returns to the current week', async () => {
   expect(getButton('Lay a wrapper')).toBeOnTheScreen();
 });
 
+test('a downward swipe on the header closes the list', async () => {
+  await renderExpandedToday();
+
+  await firePan('day-sheet-pan', { translationY: 120 });
+
+  expect(getButton('Lay a wrapper')).toBeOnTheScreen();
+});
+
+test('a short downward swipe leaves the list open', async () => {
+  await renderExpandedToday();
+
+  await firePan('day-sheet-pan', { translationY: 40 });
+
+  expect(getButton('Edit rainy bus')).toBeOnTheScreen();
+});
+
 test("Android's back button closes the list", async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderExpandedToday();

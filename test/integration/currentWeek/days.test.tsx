@@ -97,11 +97,11 @@ test("the header gives the week's range and count", async () => {
 
 test.each([
   [
-    'a sealed day',
+    'a read-only day',
     { wrappers: [{ day: YESTERDAY }] },
     'Tuesday 12 January, 1 wrapper, sealed. Show all tags',
   ],
-  ['a bare day', {}, 'Tuesday 12 January, bare, sealed'],
+  ['an empty day', {}, 'Tuesday 12 January, bare, sealed'],
   [
     'a day before the first use',
     { firstUseDay: TODAY },
@@ -110,7 +110,7 @@ test.each([
   [
     'a packed day',
     { packs: [{ weekStart: '2027-01-11', weekEnd: YESTERDAY, wrappers: [] }] },
-    'Tuesday 12 January, tied, sealed',
+    'Tuesday 12 January, tied, sealed. Open the pack',
   ],
   ['a future day', {}, 'Thursday 14 January, still to come'],
 ])('%s is labelled with its state', async (_, journal, expectedLabel) => {

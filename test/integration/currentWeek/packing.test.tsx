@@ -10,6 +10,10 @@ const PACKED_WEEK = {
   now: CLEARING_DAY.now,
   journal: { packs: [{ weekStart: '2027-01-11', wrappers: [{ day: '2027-01-12' }] }] },
 };
+const OVERLAPPING_PACK = {
+  weekStart: '2027-01-06',
+  wrappers: [{ day: '2027-01-07' }, { day: '2027-01-12' }],
+};
 const PENDING_WEEK = { journal: { wrappers: [{ day: '2027-01-05' }] } };
 const OVERDUE_WEEK = {
   now: '2027-01-27T10:00',
@@ -81,6 +85,39 @@ test('a packed week says so and has no drag handle', async () => {
 
   expect(screen.getByText('This week is tied and in your drawer.')).toBeOnTheScreen();
   expect(queryButton('Pull to tie')).toBeNull();
+});
+
+test("a packed week's header gives the packed count", async () => {
+  await renderApp(PACKED_WEEK);
+
+  expect(screen.getByText('11 – 17 January · 1 tied')).toBeOnTheScreen();
+});
+
+test('the header counts a wrapper created after packing separately', async () => {
+  const journal = { ...PACKED_WEEK.journal, wrappers: [{ day: '2027-01-17' }] };
+  await renderApp({ ...PACKED_WEEK, journal });
+
+  expect(screen.getByText('11 – 17 Jan · 1 tied · 1 joins at midnight')).toBeOnTheScreen();
+});
+
+test("a partly packed week's header counts only the wrappers dated in the week", async () => {
+  await renderApp({ journal: { packs: [OVERLAPPING_PACK], wrappers: [{ day: '2027-01-13' }] } });
+
+  expect(screen.getByText('11 – 17 Jan · 1 tied · 1 on the table')).toBeOnTheScreen();
+});
+
+test('a partly packed week without unpacked wrappers refers to the pack', async () => {
+  await renderApp({ journal: { packs: [OVERLAPPING_PACK] } });
+
+  expect(screen.getByText('Nothing new since your last pack.')).toBeOnTheScreen();
+});
+
+test('a packed day opens its pack', async () => {
+  const { user } = await renderApp({ journal: { packs: [OVERLAPPING_PACK] } });
+
+  await user.press(getButton('Tuesday 12 January, tied, sealed. Open the pack'));
+
+  expect(await screen.findByRole('heading', { name: '6 – 12 Jan' })).toBeOnTheScreen();
 });
 
 test.each(['Tie last week, 4 – 10 Jan · 1 wrapper', 'Tie 4 – 10 January'])(

@@ -19,7 +19,7 @@ describe('the current week', () => {
     ['isReadOnly', ['2027-01-11', '2027-01-12', '2027-01-13', '2027-01-14']],
     ['isToday', ['2027-01-15']],
     ['isFuture', ['2027-01-16', '2027-01-17']],
-    ['isPacked', ['2027-01-11', '2027-01-12']],
+    ['packId', ['2027-01-11', '2027-01-12']],
     ['isEmpty', ['2027-01-14']],
   ] as const)('sets %s on %j', (flag, expectedDays) => {
     const { days } = getSections(
@@ -44,9 +44,28 @@ describe('the current week', () => {
 
   test('is packed, and cannot be packed again, when a pack covers the clearing day', () => {
     expect(getSections({ packs: [{ weekStart: '2027-01-11' }] }, '2027-01-17')).toMatchObject({
-      isPacked: true,
+      packCoverage: 'full',
       canPackCurrentWeek: false,
     });
+  });
+
+  test('is partly packed when a pack covers only earlier days', () => {
+    const sections = getSections({ packs: [{ weekStart: '2027-01-06' }] }, '2027-01-15');
+    expect(sections.packCoverage).toBe('partial');
+  });
+
+  test.each([
+    [
+      'is true on the clearing day if a pack covers every wrapper',
+      '2027-01-11',
+      '2027-01-17',
+      true,
+    ],
+    ['is false if no pack covers a wrapper', '2027-01-13', '2027-01-17', false],
+    ['is false before the clearing day', '2027-01-06', '2027-01-12', false],
+  ])('willMergeAtMidnight %s', (_, weekStart, today, expected) => {
+    const description = { wrappers: describeWrappers('2027-01-12'), packs: [{ weekStart }] };
+    expect(getSections(description, today).willMergeAtMidnight).toBe(expected);
   });
 });
 

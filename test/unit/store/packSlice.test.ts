@@ -85,7 +85,7 @@ describe('createPack', () => {
     expect(selectWeekSections(harness.state)).toMatchObject({
       wrapperCount: 1,
       canPackCurrentWeek: false,
-      isPacked: false,
+      willMergeAtMidnight: true,
     });
   });
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
@@ -16,23 +15,24 @@ import { PackDragHandle } from './PackDragHandle';
 
 interface CurrentWeekHeaderProps {
   sections: WeekSections;
+  /** Follow the date range in the caption. */
+  countLabels: string[];
   today: Day;
   onPack: () => void;
 }
 
 export function CurrentWeekHeader({
   sections,
+  countLabels,
   today,
   onPack,
 }: CurrentWeekHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
-  const count = sections.wrapperCount;
   const range = formatDayRange(
     sections.range,
-    isShortScreen || isLargeText ? 'shortDayMonth' : 'dayMonth'
+    isShortScreen || isLargeText || countLabels.length > 1 ? 'shortDayMonth' : 'dayMonth'
   );
 
   return (
@@ -44,7 +44,7 @@ export function CurrentWeekHeader({
         maxFontSizeMultiplier={1.3}
         style={sections.canPackCurrentWeek && styles.besideDragHandle}
       >
-        {count > 0 ? t('currentWeek.caption', { range, count }) : range}
+        {[range, ...countLabels].join(' · ')}
       </AppText>
       <View style={[layoutStyles.row, styles.titleRow]}>
         <AppText

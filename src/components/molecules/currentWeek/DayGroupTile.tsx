@@ -21,17 +21,20 @@ interface DayGroupTileProps {
   /** The height kept free for the wrappers that the parent draws above the tile. */
   artworkSize: number;
   onExpand: () => void;
+  onOpenPack: (packId: string) => void;
 }
 
-/** The background, badge and caption of a day. It is a button if the day has wrappers. */
+/** The background, badge and caption of a day. A press opens its wrappers, or else its pack. */
 export function DayGroupTile({
   sectionDay,
   artworkSize,
   onExpand,
+  onOpenPack,
 }: DayGroupTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { caption, accessibilityLabel } = useDayDescription(sectionDay);
+  const { packId } = sectionDay;
   const hasWrappers = sectionDay.wrappers.length > 0;
 
   const tileStyle = [
@@ -58,7 +61,7 @@ export function DayGroupTile({
           <ReadOnlyBadge size={ICON_SIZE.md} />
         </View>
       )}
-      {sectionDay.isPacked && hasWrappers && (
+      {packId !== undefined && hasWrappers && (
         <View style={styles.packBadge}>
           <PackArtwork flavour={null} size={ICON_SIZE.md} />
         </View>
@@ -66,19 +69,26 @@ export function DayGroupTile({
     </>
   );
 
-  return hasWrappers ? (
+  if (!hasWrappers && packId === undefined) {
+    return (
+      <View accessible role='img' aria-label={accessibilityLabel} style={tileStyle}>
+        {content}
+      </View>
+    );
+  }
+
+  const opensPack = !hasWrappers && packId !== undefined;
+  return (
     <Pressable
       role='button'
-      aria-label={t('currentWeek.day.expandOther', { description: accessibilityLabel })}
-      onPress={() => onExpand()}
+      aria-label={t(opensPack ? 'currentWeek.day.openPack' : 'currentWeek.day.expandOther', {
+        description: accessibilityLabel,
+      })}
+      onPress={() => (opensPack ? onOpenPack(packId) : onExpand())}
       style={({ pressed }) => [tileStyle, pressed && styles.pressed]}
     >
       {content}
     </Pressable>
-  ) : (
-    <View accessible role='img' aria-label={accessibilityLabel} style={tileStyle}>
-      {content}
-    </View>
   );
 }
 
@@ -86,7 +96,7 @@ export function DayGroupTile({
 function DayStatusMark({ sectionDay }: { sectionDay: SectionDay }): ReactElement {
   const { colors } = useAppTheme();
 
-  if (sectionDay.isPacked) {
+  if (sectionDay.packId !== undefined) {
     return <PackArtwork flavour={null} size={MARK_SIZE} />;
   }
   if (sectionDay.isEmpty) {

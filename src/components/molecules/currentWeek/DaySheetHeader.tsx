@@ -9,11 +9,12 @@ import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
 import type { SectionDay } from '@domain/weekSections';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
-import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@styles/spacing';
 import { BAR_MAX_FONT_SCALE } from '@styles/typography';
 import { formatDay } from '@translations/dateFormats';
 
 const BADGE_SIZE = 32;
+const DRAG_INDICATOR_WIDTH = 32;
 
 interface DaySheetHeaderProps {
   title: string;
@@ -35,6 +36,7 @@ export function DaySheetHeader({ title, sectionDay, onClose }: DaySheetHeaderPro
   return (
     <>
       <View style={[layoutStyles.row, styles.header, { backgroundColor }]}>
+        <View style={[styles.dragIndicator, { backgroundColor: colors[textColor] }]} />
         {isReadOnly && <ReadOnlyBadge size={BADGE_SIZE} />}
         <View style={layoutStyles.fill}>
           <AppText
@@ -68,9 +70,19 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingLeft: SCREEN_MARGIN,
     paddingRight: SPACING.sm,
-    paddingTop: SPACING.lg,
+    paddingTop: SPACING.xl,
     paddingBottom: SPACING.sm,
   },
+  dragIndicator: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: '50%',
+    marginLeft: -DRAG_INDICATOR_WIDTH / 2,
+    width: DRAG_INDICATOR_WIDTH,
+    height: SPACING.xs,
+    borderRadius: RADIUS.full,
+    opacity: 0.35,
+  },
   // It takes no height, so the rows scroll under the scallops.
-  edge: { zIndex: 1, height: 0 },
+  edge: { height: 0 },
 });

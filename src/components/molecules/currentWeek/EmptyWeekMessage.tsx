@@ -6,13 +6,21 @@ import { AppText } from '@components/atoms/AppText';
 import { PackArtwork } from '@components/atoms/artwork/PackArtwork';
 import { WrapperArtwork } from '@components/atoms/artwork/WrapperArtwork';
 import { ArtworkBackdrop } from '@components/atoms/ArtworkBackdrop';
+import type { PackCoverage } from '@domain/weekSections';
 import { useIsShortScreen } from '@hooks/useIsShortScreen';
 import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';
 
+const TITLE_KEYS = {
+  none: 'currentWeek.emptyTitle',
+  partial: 'currentWeek.partlyPackedTitle',
+  full: 'currentWeek.packedTitle',
+} as const;
+
 /** Replaces today's rows while the week has no wrapper, or all of them are in a pack. */
-export function EmptyWeekMessage({ isPacked }: { isPacked: boolean }): ReactElement {
+export function EmptyWeekMessage({ packCoverage }: { packCoverage: PackCoverage }): ReactElement {
   const { t } = useTranslation();
+  const isPacked = packCoverage === 'full';
   const backdropSize = useIsShortScreen() ? 76 : 116;
   const artworkSize = backdropSize * 0.72;
 
@@ -31,7 +39,7 @@ export function EmptyWeekMessage({ isPacked }: { isPacked: boolean }): ReactElem
         )}
       </ArtworkBackdrop>
       <AppText variant='titleMedium' isCentered>
-        {t(isPacked ? 'currentWeek.packedTitle' : 'currentWeek.emptyTitle')}
+        {t(TITLE_KEYS[packCoverage])}
       </AppText>
       <AppText variant='bodyMedium' color='onSurfaceVariant' isCentered maxFontSizeMultiplier={1.6}>
         {t(isPacked ? 'currentWeek.packedBody' : 'currentWeek.emptyBody')}

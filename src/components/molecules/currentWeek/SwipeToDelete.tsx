@@ -7,14 +7,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppIcon } from '@components/atoms/AppIcon';
 import { AppText } from '@components/atoms/AppText';
+import { projectTranslation } from '@hooks/currentWeek/projectTranslation';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
 import { DRAG_ACTIVATION_DISTANCE, SHORT_TIMING } from '@styles/motion';
 import { SCREEN_MARGIN } from '@styles/spacing';
 
 const DELETE_DISTANCE = 110;
-/** A flick counts as the distance that it would cover in this time. */
-const PROJECTION_SECONDS = 0.08;
 
 interface SwipeToDeleteProps {
   gestureTestId: string;
@@ -54,7 +53,7 @@ export function SwipeToDelete({
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
       const shouldDelete =
-        !canceled && translationX + velocityX * PROJECTION_SECONDS < -DELETE_DISTANCE;
+        !canceled && projectTranslation(translationX, velocityX) < -DELETE_DISTANCE;
       offset.set(
         withTiming(shouldDelete ? -width : 0, SHORT_TIMING, () => {
           if (shouldDelete) {

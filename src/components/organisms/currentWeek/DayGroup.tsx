@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -20,7 +21,7 @@ const MAX_STACK_SIZE = 3;
 const LARGE_WRAPPER_SIZE = 58;
 const LARGE_WRAPPER_MIN_WINDOW_WIDTH = 410;
 /** The distance between two wrappers of a stack, as a fraction of the window's width. */
-const STACK_STEP_RATIO = 0.062;
+const STACK_STEP_RATIO = 0.068;
 const STACK_STAGGER = 3;
 const STACK_TRANSITION = {
   transitionProperty: 'transform',
@@ -34,6 +35,7 @@ interface DayGroupProps {
 
 /** A day other than today: its last wrappers in a stack, or the reason that it has none. */
 export function DayGroup({ sectionDay, width }: DayGroupProps): ReactElement {
+  const navigation = useNavigation();
   const { viewFrames, expandDay } = useCurrentWeekInteractions();
   const longPressGesture = useDayLongPressGesture(sectionDay);
   const isMotionReduced = useReducedMotion();
@@ -56,6 +58,7 @@ export function DayGroup({ sectionDay, width }: DayGroupProps): ReactElement {
             sectionDay={sectionDay}
             artworkSize={size}
             onExpand={() => expandDay(day)}
+            onOpenPack={packId => navigation.navigate('PackDetail', { packId })}
           />
           {stackedWrappers.map((wrapper, index) => {
             const isFlipped = wrapper.id === flippedWrapperId;
@@ -64,24 +67,31 @@ export function DayGroup({ sectionDay, width }: DayGroupProps): ReactElement {
             const translateX = isFlipped ? 0 : stepCount * STACK_STEP_RATIO * windowWidth;
             const translateY = index % 2 === 0 ? STACK_STAGGER : -STACK_STAGGER;
             return (
-              <Animated.View
+              <View
                 key={wrapper.id}
                 style={[
                   layoutStyles.centered,
                   styles.stackLayer,
-                  { height: size, transform: [{ translateX }, { translateY }] },
+                  { height: size },
                   isFlipped && styles.raised,
-                  !isMotionReduced && STACK_TRANSITION,
                 ]}
               >
-                <DraggableWrapper
-                  wrapper={wrapper}
-                  sectionDay={sectionDay}
-                  size={size}
-                  isFlipped={isFlipped}
-                  onFlip={() => setFlippedWrapperId(isFlipped ? null : wrapper.id)}
-                />
-              </Animated.View>
+                <Animated.View
+                  style={[
+                    styles.stackItem,
+                    { transform: [{ translateX }, { translateY }] },
+                    !isMotionReduced && STACK_TRANSITION,
+                  ]}
+                >
+                  <DraggableWrapper
+                    wrapper={wrapper}
+                    sectionDay={sectionDay}
+                    size={size}
+                    isFlipped={isFlipped}
+                    onFlip={() => setFlippedWrapperId(isFlipped ? null : wrapper.id)}
+                  />
+                </Animated.View>
+              </View>
             );
           })}
         </View>
@@ -93,7 +103,8 @@ export function DayGroup({ sectionDay, width }: DayGroupProps): ReactElement {
 const styles = StyleSheet.create({
   cell: { padding: DAY_GROUP_PADDING },
   group: { flexGrow: 1 },
-  // Wider than the tile, so that the longest tag fits.
+  // Wider than the tile, so that the longest tag fits. It must style a plain View: Animated.View
+  // inlines its styles in a browser, where 'box-none' is not a valid CSS value.
   stackLayer: {
     position: 'absolute',
     top: TILE_PADDING_TOP - STACK_STAGGER,
@@ -101,5 +112,6 @@ const styles = StyleSheet.create({
     right: -SPACING.xl,
     pointerEvents: 'box-none',
   },
+  stackItem: { maxWidth: '100%' },
   raised: { zIndex: 1 },
 });

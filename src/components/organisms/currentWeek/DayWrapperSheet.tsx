@@ -2,12 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Modal } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DaySheetHeader } from '@components/molecules/currentWeek/DaySheetHeader';
 import { ToastOutlet } from '@components/molecules/ToastOutlet';
 import type { SectionDay } from '@domain/weekSections';
+import { useSheetDismissGesture } from '@hooks/currentWeek/useSheetDismissGesture';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
@@ -15,9 +18,7 @@ import { RADIUS, SPACING } from '@styles/spacing';
 import { formatDay } from '@translations/dateFormats';
 
 import { DayWrapperList } from './DayWrapperList';
-
-/** Keeps the last row reachable above a toast. */
-const TOAST_CLEARANCE = 72;
+import { TOAST_CLEARANCE } from './toastClearance';
 
 interface DayWrapperSheetProps {
   /** Stays set while the sheet fades out. */
@@ -41,6 +42,8 @@ export function DayWrapperSheet({
   const title =
     sectionDay && !sectionDay.isToday ? formatDay(sectionDay.day, 'weekday') : t('common.today');
   useAnnouncement(isVisible ? title : null);
+  const { panGesture, offset } = useSheetDismissGesture(isVisible, onDismiss);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
     <Modal
@@ -50,15 +53,20 @@ export function DayWrapperSheet({
       style={styles.modal}
     >
       {sectionDay && (
-        <View
+        <Animated.View
           role='dialog'
           aria-label={title}
           style={[
             styles.sheet,
             { maxHeight, backgroundColor: colors.surface, paddingBottom: insets.bottom },
+            offsetStyle,
           ]}
         >
-          <DaySheetHeader title={title} sectionDay={sectionDay} onClose={onDismiss} />
+          <GestureDetector gesture={panGesture}>
+            <View testID='day-sheet-header' collapsable={false} style={styles.header}>
+              <DaySheetHeader title={title} sectionDay={sectionDay} onClose={onDismiss} />
+            </View>
+          </GestureDetector>
           <View style={layoutStyles.shrink}>
             <ScrollView
               contentContainerStyle={sectionDay.isReadOnly ? styles.list : styles.editableList}
@@ -67,7 +75,7 @@ export function DayWrapperSheet({
             </ScrollView>
             {isVisible && <ToastOutlet />}
           </View>
-        </View>
+        </Animated.View>
       )}
     </Modal>
   );
@@ -81,6 +89,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  // The rows scroll under the header's edge.
+  header: { zIndex: 1 },
   list: { paddingVertical: SPACING.md },
   editableList: { paddingTop: SPACING.md, paddingBottom: TOAST_CLEARANCE },
 });

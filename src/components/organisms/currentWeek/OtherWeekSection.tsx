@@ -6,6 +6,8 @@ import { AppButton } from '@components/atoms/AppButton';
 import { AppText } from '@components/atoms/AppText';
 import { getYear } from '@domain/days';
 import type { OtherSection } from '@domain/weekSections';
+import { useCurrentWeekInteractions } from '@hooks/currentWeek/useCurrentWeekInteractions';
+import { getSectionKey } from '@hooks/currentWeek/useViewFrames';
 import type { Day } from '@schemas/calendar';
 import { layoutStyles } from '@styles/layout';
 import { SPACING } from '@styles/spacing';
@@ -22,12 +24,17 @@ interface OtherWeekSectionProps {
 /** The unpacked wrappers of a range outside the current week. */
 export function OtherWeekSection({ section, today, onPack }: OtherWeekSectionProps): ReactElement {
   const { t } = useTranslation();
+  const { viewFrames } = useCurrentWeekInteractions();
   const isCurrentYear = getYear(section.range.endDay) === getYear(today);
   const range = formatDayRange(section.range, isCurrentYear ? 'dayMonth' : 'shortDayMonthYear');
   const isFuture = section.kind === 'future';
 
   return (
-    <View style={styles.section}>
+    <View
+      ref={view => viewFrames.registerView(getSectionKey(section.range), view)}
+      collapsable={false}
+      style={styles.section}
+    >
       <View style={layoutStyles.row}>
         <View style={layoutStyles.fill}>
           <AppText role='heading' variant='titleMedium'>

@@ -9,7 +9,7 @@ import { AppText } from '@components/atoms/AppText';
 import { ScallopedEdge } from '@components/atoms/artwork/ScallopedEdge';
 import { EmptyWeekMessage } from '@components/molecules/currentWeek/EmptyWeekMessage';
 import { HeaderParticles } from '@components/molecules/currentWeek/HeaderParticles';
-import type { SectionDay } from '@domain/weekSections';
+import type { PackCoverage, SectionDay } from '@domain/weekSections';
 import { useCurrentWeekInteractions } from '@hooks/currentWeek/useCurrentWeekInteractions';
 import { useDayLongPressGesture } from '@hooks/currentWeek/useDayLongPressGesture';
 import { useAppTheme } from '@hooks/useAppTheme';
@@ -24,13 +24,13 @@ import { DayPartRow } from './DayPartRow';
 interface TodayGroupProps {
   sectionDay: SectionDay;
   isWeekEmpty: boolean;
-  isWeekPacked: boolean;
+  packCoverage: PackCoverage;
 }
 
 export function TodayGroup({
   sectionDay,
   isWeekEmpty,
-  isWeekPacked,
+  packCoverage,
 }: TodayGroupProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -59,7 +59,7 @@ export function TodayGroup({
           >
             {t('common.today')}
           </AppText>
-          {sectionDay.isPacked && !isWeekPacked && (
+          {sectionDay.packId !== undefined && !isWeekEmpty && (
             <View accessible role='img' aria-label={t('currentWeek.day.packed')}>
               <AppIcon name='gift-outline' size={ICON_SIZE.md} color='onPrimaryContainer' />
             </View>
@@ -86,7 +86,7 @@ export function TodayGroup({
         </View>
         <ScallopedEdge color={colors.primaryContainer} />
         {isWeekEmpty ? (
-          <EmptyWeekMessage isPacked={isWeekPacked} />
+          <EmptyWeekMessage packCoverage={packCoverage} />
         ) : (
           DAY_PARTS.map((part, index) => (
             <Fragment key={part}>

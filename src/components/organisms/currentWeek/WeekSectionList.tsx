@@ -18,6 +18,7 @@ import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 import { AutoPackNotice } from './AutoPackNotice';
 import { DayGroupGrid } from './DayGroupGrid';
 import { OtherWeekSection } from './OtherWeekSection';
+import { TOAST_CLEARANCE } from './toastClearance';
 import { TodayGroup } from './TodayGroup';
 
 interface WeekSectionListProps {
@@ -51,7 +52,10 @@ export function WeekSectionList({
         <Animated.ScrollView
           ref={scrollViewRef}
           onScroll={handleScroll}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            sections.otherSections.length > 0 && styles.toastClearance,
+          ]}
         >
           <AutoPackNotice />
           {pendingSection && (
@@ -65,7 +69,7 @@ export function WeekSectionList({
               key={today}
               sectionDay={currentDay}
               isWeekEmpty={sections.wrapperCount === 0}
-              isWeekPacked={sections.isPacked}
+              packCoverage={sections.packCoverage}
             />
           )}
           <CharmNotice />
@@ -93,4 +97,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
+  toastClearance: { paddingBottom: TOAST_CLEARANCE + SPACING.md },
 });

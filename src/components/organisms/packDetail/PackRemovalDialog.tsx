@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@components/dialogs/ConfirmationDialog';
+import { getPackRange } from '@domain/packRanges';
 import { usePackActions } from '@hooks/packs/usePackActions';
 import { useToast } from '@hooks/useToast';
 import type { Pack } from '@schemas/pack';
@@ -32,7 +33,7 @@ export function PackRemovalDialog({
     if (result.ok) {
       showToast({ message: t(`packDetail.${action}.result`, { count }) });
       if (action === 'restore') {
-        navigation.navigate('CurrentWeek', undefined, { pop: true });
+        navigation.navigate('CurrentWeek', { restoredRange: getPackRange(pack) }, { pop: true });
       } else {
         navigation.goBack();
       }

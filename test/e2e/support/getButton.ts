@@ -1,0 +1,6 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** A string `name` must equal the button's whole accessible name. */
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
