@@ -51,6 +51,7 @@ export function DayWrapperSheet({
       onDismiss={onDismiss}
       overlayAccessibilityLabel={t('currentWeek.list.dismiss')}
       style={styles.modal}
+      contentContainerStyle={styles.container}
     >
       {sectionDay && (
         <Animated.View
@@ -83,6 +84,8 @@ export function DayWrapperSheet({
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  // The container does not move with the sheet, so its shadow would stay behind.
+  container: { shadowOpacity: 0 },
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',
