@@ -9,6 +9,8 @@ import { App } from '@src/App';
 
 import { useDebugState } from './debug/debugState';
 import { DebugPanel } from './debugPanel/DebugPanel';
+import { DesktopPreview } from './desktop/DesktopPreview';
+import { detectDesktopWindow } from './desktop/detectDesktopWindow';
 import { AuthenticationPrompt } from './standIns/AuthenticationPrompt';
 import { ShareSheet } from './standIns/ShareSheet';
 import { type DevelopmentSession, startDevelopmentSession } from './startDevelopmentSession';
@@ -29,7 +31,7 @@ function DevelopmentRoot(): ReactElement | null {
       <View testID='app-container' style={styles.appContainer}>
         {launchId !== null && <App key={launchId} services={session.services} />}
       </View>
-      {session.isDebugPanelVisible && <DebugPanel controller={session.controller} />}
+      {session.isDebugPanelVisible && <DebugPanel connection={session.connection} />}
       <ShareSheet />
       <AuthenticationPrompt />
     </SafeAreaProvider>
@@ -40,4 +42,4 @@ const styles = StyleSheet.create({
   appContainer: { flex: 1, overflow: 'hidden' },
 });
 
-registerRootComponent(DevelopmentRoot);
+registerRootComponent(detectDesktopWindow() ? DesktopPreview : DevelopmentRoot);

@@ -3,18 +3,20 @@ import { createFakeAccelerometer } from '@test/fakes/fakeAccelerometer';
 import { createFakeAppLifecycle } from '@test/fakes/fakeAppLifecycle';
 import { createFakeVoiceAssistant } from '@test/fakes/fakeVoiceAssistant';
 
-import { createDebugController, type DebugController } from './debug/createDebugController';
+import { createDebugController } from './debug/createDebugController';
 import { createDebugServices } from './debug/createDebugServices';
-import { loadDebugSettings } from './debug/debugSettings';
+import type { DebugConnection } from './debug/debugConnection';
+import { loadDebugSettings, useDebugSettings } from './debug/debugSettings';
+import { useDebugState } from './debug/debugState';
 import { loadEnvironment } from './environment/loadEnvironment';
 
 export interface DevelopmentSession {
   services: Services;
-  controller: DebugController;
+  connection: DebugConnection;
   isDebugPanelVisible: boolean;
 }
 
-/** Also publishes the controller as `globalThis.debugController`, for Playwright and consoles. */
+/** Also publishes the controller as a global, and the connection to an embedding window. */
 export async function startDevelopmentSession(): Promise<DevelopmentSession> {
   const { services, isDebugPanelVisible } = await loadEnvironment();
   await loadDebugSettings(services.storage);
@@ -24,6 +26,8 @@ export async function startDevelopmentSession(): Promise<DevelopmentSession> {
     voiceAssistant: createFakeVoiceAssistant(),
   };
   const controller = createDebugController(services, simulators);
-  Object.assign(globalThis, { debugController: controller });
-  return { services: createDebugServices(services, simulators), controller, isDebugPanelVisible };
+  const connection = { controller, settingsStore: useDebugSettings, stateStore: useDebugState };
+  globalThis.debugController = controller;
+  globalThis.parent?.onDebugConnection?.(connection);
+  return { services: createDebugServices(services, simulators), connection, isDebugPanelVisible };
 }

@@ -1,3 +1,7 @@
+import moment from 'moment';
+
+import { getWeekRange, listDays } from '@domain/days';
+import { DEFAULT_SETTINGS, settingsSchema } from '@schemas/settings';
 import type { Acceleration } from '@services/accelerometer';
 import type { AppLifecycleState } from '@services/appLifecycle';
 import type { Services } from '@services/services';
@@ -23,6 +27,8 @@ export interface DebugController {
   updateSettings(changes: Partial<DebugSettings>): Promise<void>;
   /** In the foreground, each change of the clock emits the lifecycle event `active`. */
   advanceClock(durationMs: number): Promise<void>;
+  /** Keeps the time of day. On the clearing day itself the clock does not move. */
+  advanceToClearingDay(): Promise<void>;
   resetClock(): Promise<void>;
   /** `localDateTime` is `YYYY-MM-DDTHH:mm` in the device's time zone. The clock runs on from it. */
   setClock(localDateTime: string): Promise<void>;
@@ -66,6 +72,10 @@ export function createDebugController(
     }
   }
 
+  function advanceClock(durationMs: number): Promise<void> {
+    return setClockOffset(useDebugSettings.getState().clockOffsetMs + durationMs);
+  }
+
   async function restartApp(whileStopped?: () => Promise<void>): Promise<void> {
     useDebugState.setState({ launchId: null });
     await whileStopped?.();
@@ -83,8 +93,16 @@ export function createDebugController(
 
   return {
     updateSettings: changes => saveDebugSettings(storage, changes),
-    advanceClock: durationMs =>
-      setClockOffset(useDebugSettings.getState().clockOffsetMs + durationMs),
+    advanceClock,
+    async advanceToClearingDay() {
+      const json = await storage.getItem('settings');
+      const { clearingDay } = json ? settingsSchema.parse(JSON.parse(json)) : DEFAULT_SETTINGS;
+      const timestamp = getDebugTimestamp();
+      const today = clock.getLocalDateTime(timestamp).day;
+      const { endDay } = getWeekRange(today, clearingDay);
+      const dayCount = listDays({ startDay: today, endDay }).length - 1;
+      await advanceClock(moment(timestamp).add(dayCount, 'days').diff(timestamp));
+    },
     resetClock: () => setClockOffset(0),
     async setClock(localDateTime) {
       const timestamp = Date.parse(localDateTime);

@@ -8,7 +8,7 @@ export interface SharedImage {
   dataUri: string;
 }
 
-interface DebugState {
+export interface DebugState {
   /** The React key of the mounted `App`, or `null` while it is unmounted for a restart. */
   launchId: number | null;
   publishedSnapshot: WeekCountSnapshot | null;

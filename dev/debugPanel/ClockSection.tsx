@@ -3,7 +3,6 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { MILLISECONDS_PER_MINUTE } from '@schemas/calendar';
 
 import type { DebugController } from '../debug/createDebugController';
-import { useDebugSettings } from '../debug/debugSettings';
 import { DebugButton } from './DebugButton';
 import { DebugSection } from './DebugSection';
 
@@ -17,8 +16,12 @@ const CLOCK_STEPS = [
   { label: '+1 week', durationMs: 7 * DAY_MS },
 ];
 
-export function ClockSection({ controller }: { controller: DebugController }): ReactElement {
-  const clockOffsetMs = useDebugSettings(settings => settings.clockOffsetMs);
+interface ClockSectionProps {
+  controller: DebugController;
+  clockOffsetMs: number;
+}
+
+export function ClockSection({ controller, clockOffsetMs }: ClockSectionProps): ReactElement {
   const [systemTimestamp, setSystemTimestamp] = useState(Date.now);
 
   useEffect(() => {
@@ -36,7 +39,8 @@ export function ClockSection({ controller }: { controller: DebugController }): R
           onPress={() => controller.advanceClock(durationMs)}
         />
       ))}
-      <DebugButton label='System time' onPress={controller.resetClock} />
+      <DebugButton label='Go to the clearing day' onPress={controller.advanceToClearingDay} />
+      <DebugButton label='Back to real time' onPress={controller.resetClock} />
     </DebugSection>
   );
 }

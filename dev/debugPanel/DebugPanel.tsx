@@ -1,28 +1,25 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import type { DebugController } from '../debug/createDebugController';
+import type { DebugConnection } from '../debug/debugConnection';
 import { DebugControls } from './DebugControls';
+import { DebugPanelToggle } from './DebugPanelToggle';
 import { DEBUG_COLORS, debugStyles } from './debugStyles';
 
 /** A strip below the app. Open or closed, it takes its own layout space and covers nothing. */
-export function DebugPanel({ controller }: { controller: DebugController }): ReactElement {
+export function DebugPanel({ connection }: { connection: DebugConnection }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { height } = useWindowDimensions();
   return (
     <SafeAreaView edges={['bottom']} style={styles.panel}>
-      <Pressable
-        role='button'
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={styles.strip}
-      >
-        <Text style={debugStyles.text}>{isOpen ? 'Close debug panel' : 'Debug panel'}</Text>
-      </Pressable>
+      <DebugPanelToggle isOpen={isOpen} minHeight={24} onChange={setIsOpen} />
       {isOpen && (
-        <ScrollView style={{ height: height * 0.35 }} contentContainerStyle={styles.content}>
-          <DebugControls controller={controller} />
+        <ScrollView
+          style={{ height: height * 0.35 }}
+          contentContainerStyle={debugStyles.panelContent}
+        >
+          <DebugControls connection={connection} />
         </ScrollView>
       )}
     </SafeAreaView>
@@ -31,6 +28,4 @@ export function DebugPanel({ controller }: { controller: DebugController }): Rea
 
 const styles = StyleSheet.create({
   panel: { backgroundColor: DEBUG_COLORS.background },
-  strip: { alignItems: 'center', justifyContent: 'center', minHeight: 24 },
-  content: { gap: 12, padding: 12 },
 });

@@ -2,29 +2,36 @@ import { Platform } from 'react-native';
 
 import type { Services } from '@services/services';
 
+import { getFontScale, isDebugPanelEnabled } from './queryParameters';
+
 interface Environment {
   services: Services;
   isDebugPanelVisible: boolean;
 }
 
-/** Reads the query parameters `debugPanel=hidden` and `fontScale=<number>`. */
 async function loadBrowserEnvironment(): Promise<Environment> {
-  const [{ createBrowserServices }, { simulateFontScale }, { simulateNativeGestures }] =
-    await Promise.all([
-      import('./createBrowserServices'),
-      import('./simulateFontScale'),
-      import('./simulateNativeGestures'),
-      // view-shot imports this at the first capture, when the browser may be offline.
-      import('html2canvas-pro'),
-    ]);
+  const [
+    { createBrowserServices },
+    { simulateFontScale },
+    { simulateNativeGestures },
+    { simulateTouchWithMouse },
+  ] = await Promise.all([
+    import('./createBrowserServices'),
+    import('./simulateFontScale'),
+    import('./simulateNativeGestures'),
+    import('./simulateTouchWithMouse'),
+    // view-shot imports this at the first capture, when the browser may be offline.
+    import('html2canvas-pro'),
+  ]);
   simulateNativeGestures();
-  const parameters = new URLSearchParams(location.search);
-  if (parameters.has('fontScale')) {
-    simulateFontScale(Number(parameters.get('fontScale')));
+  simulateTouchWithMouse();
+  const fontScale = getFontScale();
+  if (fontScale !== null) {
+    simulateFontScale(fontScale);
   }
   return {
     services: createBrowserServices(),
-    isDebugPanelVisible: parameters.get('debugPanel') !== 'hidden',
+    isDebugPanelVisible: isDebugPanelEnabled(),
   };
 }
 

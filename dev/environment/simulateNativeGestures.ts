@@ -3,7 +3,7 @@ import { DRAG_ACTIVATION_DISTANCE, LONG_PRESS_DURATION_MS } from '@styles/motion
 const LONG_PRESS_AREA = '[data-testid="long-press-area"]';
 const SWIPE_AREA = '[data-testid="swipe-area"]';
 /** Gesture handler sets this inline style on the view of every enabled gesture. */
-const GESTURE_AREA = '[style*="touch-action: none"]';
+export const GESTURE_AREA = '[style*="touch-action: none"]';
 
 function isInside({ target }: Event, selector: string): boolean {
   return target instanceof Element && target.closest(selector) !== null;

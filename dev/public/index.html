@@ -13,6 +13,7 @@
       }
       body {
         overflow: hidden;
+        scrollbar-color: gray transparent;
       }
       #root {
         display: flex;

@@ -20,7 +20,7 @@ test('the debug panel loads the largest sample journal', async ({ openApp, page 
   const { debug } = await openApp({ isDebugPanelVisible: true });
   await page.getByRole('button', { name: 'Debug panel' }).click();
 
-  await page.getByRole('button', { name: 'tenYearJournal' }).click();
+  await page.getByRole('button', { name: 'Ten years' }).click();
 
   await expect(page.getByRole('button', { name: 'Lay a wrapper' })).toBeVisible();
   const { packs = '' } = await debug.getStorageEntries();
@@ -37,6 +37,15 @@ test('the clock offset survives a reload', async ({ openApp, page }) => {
 
   await page.getByRole('button', { name: 'Debug panel' }).click();
   await expect(page.getByText('Wed Jan 20 2027')).toBeVisible();
+});
+
+test('the debug panel advances the clock to the stored clearing day', async ({ openApp, page }) => {
+  await openApp({ journal: { settings: { clearingDay: 5 } }, isDebugPanelVisible: true });
+  await page.getByRole('button', { name: 'Debug panel' }).click();
+
+  await page.getByRole('button', { name: 'Go to the clearing day' }).click();
+
+  await expect(page.getByText('Fri Jan 15 2027')).toBeVisible();
 });
 
 test('the debug panel makes writes fail', async ({ openApp, page }) => {
