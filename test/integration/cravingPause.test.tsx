@@ -98,7 +98,7 @@ describe('the countdown', () => {
     const { passMinutesInBackground } = await startPause();
     await pressButton('Back');
     await passMinutesInBackground(3);
-    await pressButton('Ready, your pause is over');
+    await pressButton('Check in, your pause is over');
     expect(screen.getByRole('button', { name: 'I held' })).toBeOnTheScreen();
   });
 
@@ -142,6 +142,13 @@ describe('ending a pause', () => {
     expect(screen.getByRole('button', { name: 'Craving?' })).toBeOnTheScreen();
   });
 
+  test('dismissing an expired pause records abandoned', async () => {
+    const { services, passMinutesInBackground } = await startPause();
+    await passMinutesInBackground(3);
+    await pressButton('Skip');
+    expect(getStoredOutcomes(services)).toEqual(['abandoned']);
+  });
+
   test('two quick presses record one outcome', async () => {
     const { services } = await startPause();
     const button = screen.getByRole('button', { name: 'Stop' });
@@ -152,7 +159,7 @@ describe('ending a pause', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  test.each(['I held', 'Wrap it', 'Stop'])('a failed save of "%s" keeps the pause', async name => {
+  test.each(['I held', 'Wrap it', 'Skip'])('a failed save of "%s" keeps the pause', async name => {
     const { services, passMinutesInBackground } = await startPause();
     await passMinutesInBackground(3);
     services.storage.setRejectWrites(true);

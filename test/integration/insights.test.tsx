@@ -56,6 +56,12 @@ test('the totals count every ended pause, for the week and for all time', async 
   expect(screen.getByText('2 of 4 in all')).toBeOnTheScreen();
 });
 
+test('a total above 999 has a thousands separator', async () => {
+  const pauses = Array.from({ length: 1000 }, () => ({ day: '2027-01-05', outcome: 'held' }));
+  await openInsights({ journal: { pauses } });
+  expect(screen.getByText('1,000 of 1,000 in all')).toBeOnTheScreen();
+});
+
 test('the peak pause part covers the last 28 dates', async () => {
   const pauses = [
     { day: '2026-12-16', part: 'noon' },

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { settleApp } from './support/advanceTime';
 import { type RenderedApp, renderSettings } from './support/journalData';
+import { pressButton } from './support/pressControl';
 
 const JOURNAL = { wrappers: [{ day: '2027-01-13' }] };
 const LOCKED_JOURNAL = { ...JOURNAL, settings: { lockOn: true } };
@@ -77,6 +78,16 @@ test('the lock cannot be turned on without a device passcode', async () => {
 
   expect(screen.getByText('Set a passcode first')).toBeOnTheScreen();
   expect(app.services.storage.entries.get('settings')).toContain('"lockOn":false');
+});
+
+test('the passcode hint opens the system settings', async () => {
+  const app = await renderSettings({ journal: JOURNAL });
+  app.services.authenticator.hasPasscode = false;
+  await toggleLock(app);
+
+  await pressButton('Open settings');
+
+  expect(app.services.systemSettings.openCount).toBe(1);
 });
 
 test.each(['cancelled', 'failed'] as const)(

@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { settleApp } from './support/advanceTime';
+import { REPEAT_INTERVAL_MS } from '@components/molecules/settings/RepeatButton';
+
+import { advanceTimers, settleApp } from './support/advanceTime';
 import { pressButton, pressControl } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
@@ -121,6 +123,18 @@ describe('changing the schedule', () => {
     await pressButton('Five minutes earlier');
     await pressButton('Save');
     expect(services.reminders.scheduledReminder).toEqual({ ...DEFAULT_REMINDER, time: '19:55' });
+  });
+
+  test('a long press on a stepper repeats its step until the release', async () => {
+    await openSettings({ journal: reminderJournal });
+    await pressButton('Reminder time, 18:00');
+    const button = screen.getByRole('button', { name: 'Five minutes later' });
+    await fireEvent(button, 'longPress');
+    await advanceTimers(REPEAT_INTERVAL_MS);
+    await advanceTimers(REPEAT_INTERVAL_MS);
+    await fireEvent(button, 'pressOut');
+    await settleApp();
+    expect(screen.getByText('Every Sunday at 18:15')).toBeOnTheScreen();
   });
 
   test('a time chosen on a 12-hour device is stored as HH:mm', async () => {

@@ -143,6 +143,23 @@ describe('the clearing day', () => {
     await pressButton(buttonName);
   }
 
+  test.each([
+    { weekday: 'Sunday', range: '11 – 17 Jan', countText: 'No wrappers' },
+    { weekday: 'Monday', range: '12 – 18 Jan', countText: '1 wrapper' },
+    { weekday: 'Tuesday', range: '13 – 19 Jan', countText: '2 wrappers' },
+  ])(
+    'previews the range and the earlier wrappers for $weekday',
+    async ({ weekday, range, countText }) => {
+      const wrappers = [{ day: '2027-01-11' }, { day: '2027-01-12' }, { day: '2027-01-13' }];
+      await openSettings({ journal: { wrappers } });
+      await pressButton(/^The table clears on/);
+      await pressControl('radio', weekday);
+      expect(
+        screen.getByText(`This week will be ${range}. ${countText} will wait in an earlier week.`)
+      ).toBeOnTheScreen();
+    }
+  );
+
   test('changes the current week at once', async () => {
     await openSettings();
     await chooseFriday('Save');

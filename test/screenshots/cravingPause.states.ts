@@ -41,7 +41,7 @@ defineStates([
     journal: runningJournal,
     async steps({ page, debug }) {
       await debug.advanceClock(5 * MINUTE_MS);
-      await page.getByRole('button', { name: 'Ready, your pause is over' }).waitFor();
+      await page.getByRole('button', { name: 'Check in, your pause is over' }).waitFor();
     },
   },
   {

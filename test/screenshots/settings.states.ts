@@ -28,6 +28,14 @@ function openDialog(rowName: RegExp) {
 defineStates([
   { name: 'settings', journal, isFullHeight: true, steps: turnReminderOn },
   { name: 'settings-clearing-day', journal, steps: openDialog(/The table clears on/) },
+  {
+    name: 'settings-clearing-day-changed',
+    journal,
+    async steps(app) {
+      await openDialog(/The table clears on/)(app);
+      await app.page.getByRole('radio', { name: 'Tuesday' }).click();
+    },
+  },
   { name: 'settings-reminder-weekday', journal, steps: openDialog(/Reminder day/) },
   { name: 'settings-reminder-time', journal, steps: openDialog(/Reminder time/) },
   { name: 'settings-delete-current-week', journal, steps: openDialog(/Clear the table/) },

@@ -12,6 +12,8 @@ interface AppIconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
+  onLongPress?: () => void;
+  onPressOut?: () => void;
   color?: ColorRole;
 }
 
@@ -19,6 +21,8 @@ export function AppIconButton({
   icon,
   accessibilityLabel,
   onPress,
+  onLongPress,
+  onPressOut,
   color = 'onSurface',
 }: AppIconButtonProps): ReactElement {
   return (
@@ -27,6 +31,8 @@ export function AppIconButton({
       role='button'
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
+      onPressOut={onPressOut}
       style={[layoutStyles.centered, styles.button]}
     >
       <AppIcon name={icon} color={color} />

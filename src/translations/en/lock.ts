@@ -6,6 +6,7 @@ export const lock = {
   noPasscodeTitle: 'Set a passcode first',
   noPasscodeMessage:
     "The lock uses your phone's own passcode, face or fingerprint. Add a passcode in your phone's settings, then come back.",
+  openSystemSettings: 'Open settings',
   title: 'Your journal is locked',
   body: 'Everything is just as you left it.',
   unlock: 'Unlock',

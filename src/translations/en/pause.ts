@@ -3,8 +3,8 @@ export const pause = {
   entry: {
     idle: 'Craving?',
     running: 'Pause running, {{time}} left',
-    finished: 'Ready',
-    finishedLabel: 'Ready, your pause is over',
+    finished: 'Check in',
+    finishedLabel: 'Check in, your pause is over',
   },
   choice: {
     title: 'How long shall we wait?',
@@ -21,6 +21,7 @@ export const pause = {
   finished: {
     title: 'How does it feel now?',
     body: 'You waited {{minutes}} minutes.\nEither answer is fine.',
+    dismiss: 'Skip',
   },
   held: {
     title: 'You held',

@@ -5,7 +5,11 @@ export const settings = {
   theme: { label: 'Table icing', rose: 'Rose', sky: 'Sky', honey: 'Honey', lilac: 'Lilac' },
   clearingDay: {
     title: 'The table clears on',
-    message: 'Weeks will end on {{weekday}}.',
+    // The variants have similar lengths, so that the picker below them does not move.
+    message_zero: 'This week will be {{range}}.\nNo wrappers will wait in an earlier week.',
+    message_one: 'This week will be {{range}}.\n{{count}} wrapper will wait in an earlier week.',
+    message_other:
+      'This week will be {{range}}.\n{{count, number}} wrappers will wait in an earlier week.',
   },
   reminder: {
     title: 'Weekly reminder',
@@ -16,12 +20,13 @@ export const settings = {
     notificationText: 'Your table is waiting.',
     permissionHint: 'Notifications are off for Crinkle. Allow them to get a reminder.',
     openSystemSettings: 'Open system settings',
-    systemSettingsFailed: "Couldn't open the system settings",
   },
+  systemSettingsFailed: "Couldn't open the system settings",
   timePicker: {
     hour: { label: 'Hour', increment: 'One hour later', decrement: 'One hour earlier' },
     minute: { label: 'Minute', increment: 'Five minutes later', decrement: 'Five minutes earlier' },
     meridiem: { label: 'Before or after noon', am: 'am', pm: 'pm' },
+    repeatHint: 'Hold an arrow to go faster',
   },
   haptics: { title: 'Haptics', description: 'Soft little taps' },
   sounds: { title: 'Paper sounds', description: 'A crinkle and a rustle' },

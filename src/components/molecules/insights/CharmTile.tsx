@@ -58,7 +58,7 @@ export function CharmTile({ charmId, status, width }: CharmTileProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', paddingHorizontal: SPACING.xs, borderTopWidth: 3 },
+  tile: { alignItems: 'center', paddingHorizontal: SPACING.sm, borderTopWidth: 3 },
   charm: { marginTop: -5, marginBottom: SPACING.xs },
   badge: {
     position: 'absolute',

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIconButton } from '@components/atoms/AppIconButton';
 import { AppText } from '@components/atoms/AppText';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { layoutStyles } from '@styles/layout';
 import { RADIUS, SPACING } from '@styles/spacing';
+
+import { RepeatButton } from './RepeatButton';
 
 interface NumberStepperProps {
   text: string;
@@ -23,12 +24,7 @@ export function NumberStepper({
 
   return (
     <View style={layoutStyles.centered}>
-      <AppIconButton
-        icon='chevron-up'
-        color='primary'
-        accessibilityLabel={increment}
-        onPress={() => onStep(1)}
-      />
+      <RepeatButton icon='chevron-up' accessibilityLabel={increment} onPress={() => onStep(1)} />
       <View
         style={[layoutStyles.centered, styles.value, { backgroundColor: colors.primaryContainer }]}
       >
@@ -36,12 +32,7 @@ export function NumberStepper({
           {text}
         </AppText>
       </View>
-      <AppIconButton
-        icon='chevron-down'
-        color='primary'
-        accessibilityLabel={decrement}
-        onPress={() => onStep(-1)}
-      />
+      <RepeatButton icon='chevron-down' accessibilityLabel={decrement} onPress={() => onStep(-1)} />
     </View>
   );
 }

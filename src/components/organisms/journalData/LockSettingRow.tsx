@@ -5,6 +5,7 @@ import { AppButton } from '@components/atoms/AppButton';
 import { AppDialog } from '@components/dialogs/AppDialog';
 import { SwitchListRow } from '@components/molecules/ListRow';
 import { useLockSetting } from '@hooks/journalData/useLockSetting';
+import { useSystemSettings } from '@hooks/settings/useSystemSettings';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useToast } from '@hooks/useToast';
 
@@ -12,6 +13,7 @@ export function LockSettingRow(): ReactElement {
   const { t } = useTranslation();
   const { showToast, showFailure } = useToast();
   const { isLockOn, setLockOn } = useLockSetting();
+  const { openSystemSettings } = useSystemSettings();
   const [isPasscodeHintVisible, setIsPasscodeHintVisible] = useState(false);
 
   const { runAction: handleChange } = useAsyncAction(async (lockOn: boolean) => {
@@ -29,6 +31,11 @@ export function LockSettingRow(): ReactElement {
     setIsPasscodeHintVisible(false);
   }
 
+  function handleOpenSettings(): void {
+    closePasscodeHint();
+    openSystemSettings();
+  }
+
   return (
     <>
       <SwitchListRow
@@ -43,7 +50,21 @@ export function LockSettingRow(): ReactElement {
         title={t('lock.noPasscodeTitle')}
         message={t('lock.noPasscodeMessage')}
         onDismiss={closePasscodeHint}
-        actions={<AppButton isCompact label={t('common.close')} onPress={closePasscodeHint} />}
+        actions={
+          <>
+            <AppButton
+              mode='text'
+              isCompact
+              label={t('common.close')}
+              onPress={closePasscodeHint}
+            />
+            <AppButton
+              isCompact
+              label={t('lock.openSystemSettings')}
+              onPress={handleOpenSettings}
+            />
+          </>
+        }
       />
     </>
   );

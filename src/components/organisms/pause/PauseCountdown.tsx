@@ -39,7 +39,7 @@ export function PauseCountdown({ pause, onFinish }: PauseCountdownProps): ReactE
           <ButtonRow>
             <AppButton
               mode='text'
-              label={t('pause.outcome.abandoned')}
+              label={t(isExpired ? 'pause.finished.dismiss' : 'pause.outcome.abandoned')}
               onPress={() => onFinish('abandoned')}
             />
             <AppButton

@@ -4,20 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@components/atoms/AppButton';
 import { InlineMessage } from '@components/atoms/InlineMessage';
-import { useServices } from '@hooks/useServices';
-import { useToast } from '@hooks/useToast';
+import { useSystemSettings } from '@hooks/settings/useSystemSettings';
 import { SPACING } from '@styles/spacing';
 
 export function NotificationPermissionHint(): ReactElement {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
-  const { showToast } = useToast();
-
-  function openSystemSettings(): void {
-    systemSettings
-      .openAppSettings()
-      .catch(() => showToast({ message: t('settings.reminder.systemSettingsFailed') }));
-  }
+  const { openSystemSettings } = useSystemSettings();
 
   return (
     <View style={styles.hint}>

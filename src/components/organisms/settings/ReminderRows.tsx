@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@components/atoms/AppText';
 import { SwitchListRow } from '@components/molecules/ListRow';
 import { PickerListRow } from '@components/molecules/settings/PickerListRow';
 import { TimePicker } from '@components/molecules/settings/TimePicker';
@@ -75,11 +76,16 @@ function ReminderScheduleRows(): ReactElement {
         formatValue={minuteOfDay => formatTimeOfDay(minuteOfDay, is24HourFormat)}
         getDialogMessage={minuteOfDay => describeSchedule(savedWeekday, minuteOfDay)}
         renderPicker={(minuteOfDay, onChange) => (
-          <TimePicker
-            minuteOfDay={minuteOfDay}
-            is24HourFormat={is24HourFormat}
-            onChange={onChange}
-          />
+          <>
+            <TimePicker
+              minuteOfDay={minuteOfDay}
+              is24HourFormat={is24HourFormat}
+              onChange={onChange}
+            />
+            <AppText variant='bodySmall' color='onSurfaceVariant' isCentered>
+              {t('settings.timePicker.repeatHint')}
+            </AppText>
+          </>
         )}
         onSave={minuteOfDay => updateReminder({ reminderTime: formatTimeOfDay(minuteOfDay, true) })}
       />
