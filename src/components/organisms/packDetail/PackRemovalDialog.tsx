@@ -47,6 +47,7 @@ export function PackRemovalDialog({
       title={t(`packDetail.${action}.title`)}
       message={t(`packDetail.${action}.message`, { count })}
       confirmLabel={t(`packDetail.${action}.confirm`)}
+      isDestructive={action === 'delete'}
       onConfirm={removePack}
     />
   );
