@@ -12,17 +12,20 @@ interface Environment {
 async function loadBrowserEnvironment(): Promise<Environment> {
   const [
     { createBrowserServices },
+    { simulateCoveredScreens },
     { simulateFontScale },
     { simulateNativeGestures },
     { simulateTouchWithMouse },
   ] = await Promise.all([
     import('./createBrowserServices'),
+    import('./simulateCoveredScreens'),
     import('./simulateFontScale'),
     import('./simulateNativeGestures'),
     import('./simulateTouchWithMouse'),
     // view-shot imports this at the first capture, when the browser may be offline.
     import('html2canvas-pro'),
   ]);
+  simulateCoveredScreens();
   simulateNativeGestures();
   simulateTouchWithMouse();
   const fontScale = getFontScale();

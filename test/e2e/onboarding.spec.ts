@@ -14,6 +14,12 @@ test('acceptance check 1: a fresh install shows onboarding, and Start shows the 
   await expect(page.getByText('No wrappers yet this week.')).toBeVisible();
 });
 
+test('the first panel fills the space above the footer', async ({ openApp, page }) => {
+  await openApp();
+  const heading = await page.getByRole('heading').boundingBox();
+  expect(heading?.y).toBeGreaterThan(400);
+});
+
 test('a swipe shows the next panel', async ({ openApp, page }) => {
   const { touch } = await openApp();
   await touch.swipe({ x: 340, y: 300 }, { x: -280 });

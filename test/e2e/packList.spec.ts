@@ -34,3 +34,19 @@ test('a list of 520 packs scrolls to its oldest month', async ({ openApp, page }
     });
   }).toPass();
 });
+
+test('the list keeps its rows and its position while a pack covers it', async ({
+  openApp,
+  page,
+}) => {
+  await openApp({ journal: tenYearJournal });
+  await page.getByRole('button', { name: 'Drawer' }).click();
+  const rows = page.getByRole('button', { name: PACK_ROW_NAME });
+  const openedRow = page.getByRole('button', { name: /^2 – 8 Nov/ });
+  await openedRow.click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(openedRow).toBeInViewport();
+  expect(await rows.count()).toBeLessThan(50);
+});

@@ -34,7 +34,7 @@ export function OnboardingPanel({
   useAnnouncement(isActive ? title : null);
 
   return (
-    <View aria-hidden={!isActive} collapsable={false} style={{ width }}>
+    <View aria-hidden={!isActive} collapsable={false} style={[styles.panel, { width }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <TopicScene />
         <View style={[styles.text, !isShortScreen && styles.tallScreenText]}>
@@ -52,6 +52,7 @@ export function OnboardingPanel({
 }
 
 const styles = StyleSheet.create({
+  panel: { flexGrow: 1, flexShrink: 1 },
   content: {
     flexGrow: 1,
     gap: SPACING.sm,
