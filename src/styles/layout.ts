@@ -1,4 +1,4 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from './spacing';
 
@@ -10,8 +10,3 @@ export const layoutStyles = StyleSheet.create({
   column: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
-
-/** For a footer: fades the content that scrolls under it into `backgroundColor`. */
-export function createTopEdgeFade(backgroundColor: string): ViewStyle {
-  return { boxShadow: `0 -4px 6px 2px ${backgroundColor}` };
-}

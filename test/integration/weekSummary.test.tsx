@@ -31,7 +31,7 @@ test('a day with more wrappers than the chart draws shows its full count', async
 });
 
 test.each([
-  ['2027-01-14T10:00', 'One bare day: Tuesday'],
+  ['2027-01-14T10:00', '1 bare day: Tuesday'],
   ['2027-01-15T10:00', '2 bare days: Tuesday and Thursday'],
   ['2027-01-16T10:00', '3 bare days: Tuesday, Thursday and Friday'],
 ])('at %s the empty days read "%s"', async (time, expectedText) => {

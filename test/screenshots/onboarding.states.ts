@@ -11,4 +11,13 @@ defineStates([
   { name: 'onboarding-wrappers' },
   { name: 'onboarding-days', steps: ({ page }) => pressNext(page, 1) },
   { name: 'onboarding-packs', steps: ({ page }) => pressNext(page, 2) },
+  {
+    name: 'onboarding-replay',
+    journal: { settings: { clearingDay: 3, icing: 'lilac' } },
+    async steps({ page }) {
+      await page.getByRole('button', { name: 'Light' }).click();
+      await page.getByRole('button', { name: 'Replay welcome' }).click();
+      await pressNext(page, 2);
+    },
+  },
 ]);

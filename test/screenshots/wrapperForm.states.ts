@@ -10,9 +10,33 @@ async function openForm(page, tag?) {
 const journal = fewMonthsJournal;
 
 defineStates([
-  { name: 'wrapper-form-untouched', journal, steps: ({ page }) => openForm(page) },
   {
     name: 'wrapper-form-valid',
+    journal,
+    async steps({ page }) {
+      await openForm(page, 'rainy bus');
+      await page.getByRole('radio', { name: 'Cherry' }).click();
+    },
+  },
+  {
+    name: 'wrapper-form-editing',
+    journal: { wrappers: [{ day: '2027-01-13', shape: 'bear', flavour: 'lime' }] },
+    async steps({ page }) {
+      await page.getByRole('button', { name: /^Today, 1 wrapper/ }).click();
+      await page.getByRole('button', { name: 'Edit rainy bus' }).click();
+    },
+  },
+  {
+    name: 'wrapper-form-discard-dialog',
+    journal,
+    async steps({ page }) {
+      await openForm(page, 'rainy');
+      await page.getByRole('button', { name: 'Close' }).click();
+    },
+  },
+  { name: 'wrapper-form-untouched', journal, steps: ({ page }) => openForm(page) },
+  {
+    name: 'wrapper-form-longest-tag',
     journal,
     steps: ({ page }) => openForm(page, 'thunderstorm countryside'),
   },

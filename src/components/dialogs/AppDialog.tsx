@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Dialog, Divider } from 'react-native-paper';
 
 import { AppText } from '@components/atoms/AppText';
 import { ButtonRow } from '@components/atoms/ButtonRow';
@@ -14,10 +14,10 @@ import { InlineMessage } from '@components/atoms/InlineMessage';
 import { ModalPortal } from '@components/templates/ModalHost';
 import { useIsContentLocked } from '@hooks/journalData/useIsContentLocked';
 import { useAnnouncement } from '@hooks/useAnnouncement';
-import { useAppTheme } from '@hooks/useAppTheme';
 import { usePressDelay } from '@hooks/usePressDelay';
+import { useScrollOverflow } from '@hooks/useScrollOverflow';
 import { useToast } from '@hooks/useToast';
-import { createTopEdgeFade, layoutStyles } from '@styles/layout';
+import { layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
 export interface AppDialogProps {
@@ -41,7 +41,7 @@ export function AppDialog({
   onDismiss,
   children,
 }: PropsWithChildren<AppDialogProps>): ReactElement {
-  const { colors } = useAppTheme();
+  const { hasOverflow, scrollViewProps } = useScrollOverflow();
   // A dialog that opens under the lock would take Android's back button before the lock does.
   const isContentLocked = useIsContentLocked();
   const isDismissable = onDismiss !== undefined && !isContentLocked;
@@ -70,7 +70,12 @@ export function AppDialog({
           aria-label={title}
           style={[layoutStyles.shrink, isPressDelayed && layoutStyles.inert]}
         >
-          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+          <ScrollView
+            persistentScrollbar
+            {...scrollViewProps}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             <AppText role='heading' variant='headlineSmall'>
               {title}
             </AppText>
@@ -81,7 +86,8 @@ export function AppDialog({
             )}
             {children}
           </ScrollView>
-          <View style={[styles.footer, createTopEdgeFade(colors.elevation.level3)]}>
+          <Divider bold style={!hasOverflow && styles.hiddenDivider} />
+          <View style={styles.footer}>
             {typeof errorMessage === 'string' && <InlineMessage message={errorMessage} />}
             <ButtonRow>{actions}</ButtonRow>
           </View>
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.md },
+  hiddenDivider: { opacity: 0 },
   footer: {
     gap: SPACING.md,
     marginHorizontal: SPACING.xl,

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from '@components/molecules/ToastOutlet';
 import { useAppTheme } from '@hooks/useAppTheme';
-import { createTopEdgeFade, layoutStyles } from '@styles/layout';
+import { layoutStyles } from '@styles/layout';
 import { SCREEN_MARGIN, SPACING } from '@styles/spacing';
 
 interface ScreenTemplateProps {
@@ -78,7 +78,10 @@ export function ScreenTemplate({
         {!isCovered && <ToastOutlet />}
       </View>
       {footer !== undefined && (
-        <View style={[styles.footer, createTopEdgeFade(colors.background)]}>{footer}</View>
+        // The shadow fades the content that scrolls under the footer.
+        <View style={[styles.footer, { boxShadow: `0 -4px 6px 2px ${colors.background}` }]}>
+          {footer}
+        </View>
       )}
       <View
         style={[

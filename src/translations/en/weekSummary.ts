@@ -11,7 +11,7 @@ export const weekSummary = {
   chartLabel_one: 'Platter of {{count}} wrapper',
   chartLabel_other: 'Platter of {{count}} wrappers',
   valueLabel: '{{name}}: {{value}}',
-  emptyDays_one: 'One bare day: {{days}}',
+  emptyDays_one: '1 bare day: {{days}}',
   emptyDays_other: '{{count}} bare days: {{days}}',
   list: '{{leadingItems}} and {{lastItem}}',
   dayCountsTitle: 'Each day',
