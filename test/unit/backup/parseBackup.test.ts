@@ -42,6 +42,7 @@ test.each([
   ['tab indentation', JSON.stringify(JSON.parse(SAMPLE_TEXT), null, '\t')],
   ['another key order', JSON.stringify(JSON.parse(SAMPLE_TEXT), reverseKeys)],
   ['decomposed accents', SAMPLE_TEXT.normalize('NFD')],
+  ['instants with an offset', SAMPLE_TEXT.replaceAll('.000Z', '+00:00')],
   ['an unknown field', setFields('wrappers', 0, { note: 'mine' })],
 ])('a file with %s parses like the original', (_variation, text) => {
   expect(parseValidBackup(text)).toEqual(parseValidBackup(SAMPLE_TEXT));
