@@ -1,11 +1,35 @@
 import { screen } from '@testing-library/react-native';
+import { hide } from 'expo-splash-screen';
 
 import { pressButton } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+
 const journal = { wrappers: [{ day: '2027-01-13' }] };
 const damagedOptions = { journal, storageEntries: { wrappers: '{' } };
 const newerOptions = { journal, storageEntries: { journalMetadata: '{"schemaVersion":99}' } };
+
+describe('the splash screen', () => {
+  beforeEach(() => jest.mocked(hide).mockClear());
+
+  test('stays while the stored theme is loading', async () => {
+    await renderApp({
+      journal,
+      configureServices: ({ storage }) =>
+        jest.spyOn(storage, 'getAllKeys').mockReturnValue(new Promise(() => {})),
+    });
+    expect(hide).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['the journal', { journal }],
+    ['the recovery screen', damagedOptions],
+  ])('is hidden once %s shows', async (_content, options) => {
+    await renderApp(options);
+    expect(hide).toHaveBeenCalledTimes(1);
+  });
+});
 
 describe('a damaged launch key', () => {
   test('shows the recovery screen and is not overwritten', async () => {
